@@ -1,0 +1,66 @@
+"""Base classes of the tables."""
+
+from typing import Any, ClassVar
+from uuid import UUID
+
+from sqlalchemy import BigInteger, ForeignKeyConstraint, Index, MetaData, Table, Text
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+
+JsonObject = dict[str, Any]
+
+
+class Base(DeclarativeBase):
+    __table__: ClassVar[Table]
+
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        int: BigInteger,
+        str: Text,
+        JsonObject: JSONB,
+        list[JsonObject]: JSONB,
+        list[str]: JSONB,
+    }
+
+
+class SyncedRecord(Base):
+    """A row of one store that devices download. Its keys begin with `store_id`."""
+
+    __abstract__ = True
+
+    store_id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-3)
+    id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-2)
+    # The store's sequence number at the last write to the row.
+    sequence: Mapped[int] = mapped_column(sort_order=-1)
+
+
+class Editable:
+    """Marks a table whose rows follow last write wins, and holds the winning edit's version."""
+
+    edited_at: Mapped[int] = mapped_column(server_default="0")
+    edit_change_id: Mapped[UUID | None]
+
+
+class Authored:
+    created_at: Mapped[int]
+    created_by: Mapped[UUID]
+
+
+def create_store_index(*column_names: str, **options: Any) -> Index:
+    return Index(None, "store_id", *column_names, **options)
+
+
+def create_sync_constraints(**table_name_by_column: str) -> tuple[Any, ...]:
+    """Return the index that a pull pages by, and a same-store foreign key for each argument."""
+    foreign_keys = [
+        ForeignKeyConstraint(["store_id", column], [f"{table}.store_id", f"{table}.id"])
+        for column, table in table_name_by_column.items()
+    ]
+    return (create_store_index("sequence"), *foreign_keys)

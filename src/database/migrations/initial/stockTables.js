@@ -44,6 +44,9 @@ export const STOCK_STATEMENTS = [
     quantity INTEGER NOT NULL DEFAULT 0
   )`,
   'CREATE INDEX batchesByMedicine ON batches (medicineId, createdAt)',
+  'CREATE INDEX batchesByNumber ON batches (batchNo COLLATE NOCASE)',
+  `CREATE INDEX batchesWithBalance ON batches (medicineId, expiry, batchNo, unitsPerPack, mrpPaise)
+    WHERE quantity != 0`,
 
   // `kind` is entry, count, write_off or repack. `quantity` is the counted balance for a count,
   // and the number of base units that moved otherwise.
@@ -79,4 +82,5 @@ export const STOCK_STATEMENTS = [
     createdAt INTEGER NOT NULL,
     createdBy TEXT NOT NULL
   )`,
+  'CREATE INDEX priceChangesByTime ON priceChanges (createdAt)',
 ];

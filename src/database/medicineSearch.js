@@ -1,0 +1,84 @@
+import { normalizeSearchText } from '../domain/searchText';
+
+import { listStockedMedicines } from './medicines';
+import { listLiteralTiers, listTypoTiers } from './search/searchTiers';
+import { findCompletions, findCorrections } from './search/vocabulary';
+import { createStockFilter } from './stockFilters';
+
+const DEFAULT_RESULT_COUNT = 20;
+const MAX_QUERY_LENGTH = 200;
+
+/** Returns up to `limit` matches of one tier by name. Matches in stock displace the others. */
+const findTierMatches = async (database, tier, { stockFilter, searchText, today, limit }) => {
+  const selectMatches = inStockFrom =>
+    database.all(
+      `SELECT DISTINCT summary.medicineId, searchName, inStockUntil
+      FROM ${tier.source} AND ${stockFilter.condition} AND inStockUntil >= ? LIMIT ?`,
+      [...tier.parameters, ...stockFilter.parameters, inStockFrom, limit]
+    );
+  const sortByName = rows =>
+    rows.sort((left, right) => (left.searchName < right.searchName ? -1 : 1));
+
+  const matches = sortByName(await selectMatches(''));
+  if (matches.length < limit || matches.every(match => match.inStockUntil >= today)) {
+    return matches;
+  }
+  // A name typed in full cannot be narrowed further, so it is never displaced.
+  const exactMatches = matches.filter(match => match.searchName === searchText);
+  return [...exactMatches, ...sortByName(await selectMatches(today)), ...matches];
+};
+
+/** Adds the matches of each tier in turn to `tiersById`, until it holds `options.limit`. */
+const collectMatches = async (database, tiers, tiersById, options) => {
+  for (const tier of tiers) {
+    if (tiersById.size === options.limit || (tier.isLastResort && tiersById.size > 0)) {
+      return;
+    }
+    for (const { medicineId } of await findTierMatches(database, tier, options)) {
+      if (tiersById.size < options.limit && !tiersById.has(medicineId)) {
+        tiersById.set(medicineId, tier);
+      }
+    }
+  }
+};
+
+const getRank = ({ matchedBy, quantity }) =>
+  (matchedBy === 'typo' ? 2 : 0) + (quantity > 0 ? 0 : 1);
+
+/**
+ * Finds medicines by name, batch number or manufacturer, those in stock first. Typos are corrected
+ * only when no word begins as typed, so that look-alike names do not crowd the right one.
+ *
+ * @returns {Promise<Array<import('./medicines').StockedMedicine & {matchedBy: string}>>}
+ */
+export const searchMedicines = async (
+  database,
+  { query, today, limit = DEFAULT_RESULT_COUNT, includesComposition = false, filter, dayCount }
+) => {
+  const searchText = normalizeSearchText(query.slice(0, MAX_QUERY_LENGTH));
+  if (searchText === '') {
+    return [];
+  }
+  const words = searchText.split(' ');
+  const search = {
+    query,
+    words,
+    completions: await findCompletions(database, words),
+    columns: includesComposition ? 'name manufacturer composition' : 'name manufacturer',
+  };
+  const stockFilter = createStockFilter({ filter, today, dayCount });
+  const options = { stockFilter, searchText, today, limit };
+
+  const tiersById = new Map();
+  await collectMatches(database, listLiteralTiers(search), tiersById, options);
+  if (Array.from(tiersById.values()).every(tier => tier.isInfix)) {
+    const tiers = listTypoTiers(search, await findCorrections(database, words));
+    await collectMatches(database, tiers, tiersById, options);
+  }
+
+  const medicineIds = Array.from(tiersById.keys());
+  const medicines = await listStockedMedicines(database, { medicineIds, today });
+  return medicines
+    .map(medicine => Object.assign(medicine, { matchedBy: tiersById.get(medicine.id).matchedBy }))
+    .sort((left, right) => getRank(left) - getRank(right));
+};

@@ -1,4 +1,4 @@
-"""Checks Redis and creates or drops the database for the development scripts and the tests."""
+"""Check Redis and create or drop the database for the development scripts and the tests."""
 
 import os
 import sys
@@ -12,7 +12,7 @@ CONNECT_TIMEOUT_SECONDS = 10
 
 
 def execute_on_database_name(statement: str) -> None:
-    """Runs `statement`, whose `{}` is the database in DATABASE_URL, from the `postgres` database."""
+    """Run `statement` with `{}` replaced by the name of the database in DATABASE_URL."""
     url = make_url(os.environ["DATABASE_URL"])
     maintenance_url = url.set(drivername="postgresql", database="postgres")
     try:

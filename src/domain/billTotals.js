@@ -21,6 +21,8 @@ export const calculateLineGross = ({ mrpPaise, quantity, unitsPerPack, discountB
     unitsPerPack * BASIS_POINTS_PER_WHOLE
   );
 
+export const sumGross = lines => lines.reduce((sum, line) => sum + calculateLineGross(line), 0);
+
 const extractTax = (grossPaise, gstRate) => {
   const halfTaxPaise = scaleAmount(grossPaise, gstRate, 2 * (100 + gstRate));
   return {

@@ -3,10 +3,10 @@ import fc from 'fast-check';
 import vectors from '../../test/fixtures/vectors/bill_totals.json';
 import {
   calculateBillTotals,
-  calculateLineGross,
   calculateLineMargin,
   mergeBillLines,
   sliceLineFigures,
+  sumGross,
 } from './billTotals';
 import { GST_RATES } from './gst';
 import { sumField } from './money';
@@ -22,7 +22,7 @@ const lineArbitrary = fc.record({
 });
 
 const billArbitrary = fc.array(lineArbitrary, { minLength: 1, maxLength: 8 }).chain(lines => {
-  const grossPaise = lines.reduce((sum, line) => sum + calculateLineGross(line), 0);
+  const grossPaise = sumGross(lines);
   return fc.record({
     lines: fc.constant(lines),
     grossPaise: fc.constant(grossPaise),

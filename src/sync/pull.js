@@ -1,0 +1,100 @@
+import { fetchChangesPage, fetchHistoryPage } from '../api/syncApi';
+import { listUnacknowledgedChanges } from '../database/changeQueue';
+import { refreshDerivedTables } from '../database/derivedTables';
+import { upsertRows } from '../database/rows';
+import { getSyncState, updateSyncState } from '../database/syncState';
+
+import { overlayLocalChanges } from './overlay';
+
+/** Writes a page's rows. Tables and columns that only a newer app version has are skipped. */
+const writePage = async (tx, rowsByTable) => {
+  const tables = Object.keys(rowsByTable);
+  if (tables.length === 0) {
+    return;
+  }
+  overlayLocalChanges(rowsByTable, await listUnacknowledgedChanges(tx));
+  for (const table of tables) {
+    const rows = rowsByTable[table];
+    const localColumns = await tx.all('SELECT name FROM pragma_table_info(?)', [table]);
+    const columns = localColumns.map(({ name }) => name).filter(name => name in rows[0]);
+    if (columns.length > 0) {
+      await upsertRows(tx, table, columns, rows);
+    }
+  }
+  await refreshDerivedTables(tx, tables);
+};
+
+/**
+ * Commits pages until the last one or until `commitPage` returns false. The next page downloads
+ * while the current one is written.
+ */
+const downloadPages = async (firstCursor, fetchPage, commitPage) => {
+  let pendingPage = fetchPage(firstCursor);
+  while (pendingPage) {
+    const page = await pendingPage;
+    pendingPage = page.hasMore ? fetchPage(page.cursor) : null;
+    // The rejection is handled by the next iteration, if there is one.
+    pendingPage?.catch(() => {});
+    if (!(await commitPage(page))) {
+      return;
+    }
+  }
+};
+
+/** An edit must follow every edit that it could have seen, and this device's own unsent edits. */
+const advanceEditClock = (tx, serverTime) =>
+  tx.run(
+    `UPDATE syncState SET lastEditedAt = max(?, (
+       SELECT coalesce(max(editedAt), 0) FROM pendingChanges WHERE status = 'pending'
+     ))`,
+    [serverTime]
+  );
+
+/** Downloads the rows written since the cursor. On a new device these are the catalogue. */
+export const pullChanges = async ({ api, scope, database, clock, onDownloadProgress }) => {
+  const { cursor, historyBoundary } = await getSyncState(database);
+  let expectedCursor = cursor;
+  await downloadPages(
+    cursor,
+    since => fetchChangesPage(api, scope, { since, historyBoundary }),
+    page =>
+      database.transaction(async tx => {
+        // Discarding a change rewinds the cursor, and requests the sync that continues from there.
+        if ((await getSyncState(tx)).cursor !== expectedCursor) {
+          return false;
+        }
+        expectedCursor = page.cursor;
+        await writePage(tx, page.rows);
+        await updateSyncState(tx, { cursor: page.cursor });
+        onDownloadProgress?.(page.cursor / page.latestSequence);
+        if (!page.hasMore) {
+          await updateSyncState(tx, {
+            isCatalogueReady: true,
+            lastSyncedAt: page.serverTime,
+            clockOffsetMs: clock.setServerTime(page.serverTime),
+          });
+          await advanceEditClock(tx, page.serverTime);
+        }
+        return true;
+      })
+  );
+};
+
+/** Downloads older documents, newest first, until done or until `shouldYield` returns true. */
+export const pullHistory = async ({ api, scope, database, shouldYield }) => {
+  const { historyCursor } = await getSyncState(database);
+  if (historyCursor === 0) {
+    return;
+  }
+  await downloadPages(
+    historyCursor,
+    until => fetchHistoryPage(api, scope, until),
+    async page => {
+      await database.transaction(async tx => {
+        await writePage(tx, page.rows);
+        await updateSyncState(tx, { historyCursor: page.cursor });
+      });
+      return !shouldYield();
+    }
+  );
+};

@@ -111,6 +111,27 @@ def upgrade() -> None:
         op.f("ix_members_store_id_sequence"), "members", ["store_id", "sequence"], unique=False
     )
     op.create_table(
+        "outbox_mails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("next_attempt_at", sa.BigInteger(), nullable=False),
+        sa.Column("expires_at", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_mails")),
+    )
+    op.create_index(
+        op.f("ix_outbox_mails_next_attempt_at"), "outbox_mails", ["next_attempt_at"], unique=False
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("window_ends_at", sa.BigInteger(), nullable=False),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", "window_ends_at", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
         "store_counters",
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.Column("sequence", sa.BigInteger(), nullable=False),
@@ -173,6 +194,9 @@ def upgrade() -> None:
         sa.Column("phone", sa.Text(), nullable=True),
         sa.Column("email", sa.Text(), nullable=True),
         sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("recovery_code_hash", sa.Text(), nullable=True),
+        sa.Column("reset_code_hash", sa.Text(), nullable=True),
+        sa.Column("reset_code_expires_at", sa.BigInteger(), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
@@ -207,6 +231,19 @@ def upgrade() -> None:
         ["store_id", "sequence"],
         unique=False,
     )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("generation", sa.BigInteger(), nullable=False),
+        sa.Column("exchanged_generation", sa.BigInteger(), nullable=True),
+        sa.Column("refreshed_at", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
         "bills",
         sa.Column("store_id", sa.Uuid(), nullable=False),
@@ -265,6 +302,8 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("code", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
         sa.Column("last_synced_at", sa.BigInteger(), nullable=True),
         sa.Column("removed_at", sa.BigInteger(), nullable=True),
         sa.ForeignKeyConstraint(
@@ -303,6 +342,34 @@ def upgrade() -> None:
         ["store_id", "source_id"],
         unique=False,
     )
+    op.create_table(
+        "files",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("mime_type", sa.Text(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.BigInteger(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["store_counters.store_id"], name=op.f("fk_files_store_id")
+        ),
+        sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_files")),
+    )
+    op.create_table(
+        "invites",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.BigInteger(), nullable=False),
+        sa.Column("accepted_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["store_counters.store_id"], name=op.f("fk_invites_store_id")
+        ),
+        sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_invites")),
+    )
+    op.create_index(op.f("ix_invites_code_hash"), "invites", ["code_hash"], unique=False)
     op.create_table(
         "medicines",
         sa.Column("store_id", sa.Uuid(), nullable=False),
@@ -895,6 +962,9 @@ def downgrade() -> None:
     op.drop_table("payments")
     op.drop_index(op.f("ix_medicines_store_id_sequence"), table_name="medicines")
     op.drop_table("medicines")
+    op.drop_index(op.f("ix_invites_code_hash"), table_name="invites")
+    op.drop_table("invites")
+    op.drop_table("files")
     op.drop_index(op.f("ix_dues_entries_store_id_source_id"), table_name="dues_entries")
     op.drop_index(op.f("ix_dues_entries_store_id_sequence"), table_name="dues_entries")
     op.drop_table("dues_entries")
@@ -902,6 +972,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_bills_store_id_sequence"), table_name="bills")
     op.drop_index(op.f("ix_bills_store_id_business_date"), table_name="bills")
     op.drop_table("bills")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
     op.drop_index(op.f("ix_appointments_store_id_sequence"), table_name="appointments")
     op.drop_table("appointments")
     op.drop_table("users")
@@ -911,6 +983,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_stores_gstin"), table_name="stores")
     op.drop_table("stores")
     op.drop_table("store_counters")
+    op.drop_table("rate_limit_counters")
+    op.drop_index(op.f("ix_outbox_mails_next_attempt_at"), table_name="outbox_mails")
+    op.drop_table("outbox_mails")
     op.drop_index(op.f("ix_members_store_id_sequence"), table_name="members")
     op.drop_index(op.f("ix_members_id"), table_name="members")
     op.drop_table("members")

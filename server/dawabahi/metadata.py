@@ -5,6 +5,8 @@ from dawabahi.billing import models as billing_models
 from dawabahi.core.models import Base
 from dawabahi.customers import models as customer_models
 from dawabahi.doctors import models as doctor_models
+from dawabahi.files import models as file_models
+from dawabahi.mail import models as mail_models
 from dawabahi.orders import models as order_models
 from dawabahi.purchases import models as purchase_models
 from dawabahi.reports import models as report_models
@@ -17,6 +19,8 @@ MODEL_MODULES = (
     billing_models,
     customer_models,
     doctor_models,
+    file_models,
+    mail_models,
     order_models,
     purchase_models,
     report_models,

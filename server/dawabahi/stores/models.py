@@ -64,5 +64,20 @@ class Device(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True)
     code: Mapped[str]
     name: Mapped[str]
+    # The latest sign-in on the device.
+    user_id: Mapped[UUID]
+    auth_session_id: Mapped[UUID]
     last_synced_at: Mapped[int | None]
     removed_at: Mapped[int | None]
+
+
+class Invite(Base):
+    __tablename__ = "invites"
+
+    store_id: Mapped[UUID] = mapped_column(ForeignKey("store_counters.store_id"), primary_key=True)
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    code_hash: Mapped[str] = mapped_column(index=True)
+    name: Mapped[str | None]
+    email: Mapped[str | None]
+    expires_at: Mapped[int]
+    accepted_by: Mapped[UUID | None]

@@ -1,0 +1,49 @@
+"""Background jobs: `celery --app dawabahi.worker worker --beat`.
+
+The API never calls the broker. It writes mail to the outbox table, which a scheduled task sends.
+"""
+
+from celery import Celery, signals
+from sqlalchemy.orm import Session
+
+from dawabahi.core.config import get_settings
+from dawabahi.core.database import get_engine
+from dawabahi.mail.delivery import send_due_mails
+from dawabahi.operations.cleanup import delete_expired_rows
+from dawabahi.operations.logs import configure_logging
+
+OUTBOX_INTERVAL_SECONDS = 5
+CLEANUP_INTERVAL_SECONDS = 60 * 60
+
+settings = get_settings()
+
+app = Celery("dawabahi", broker=settings.redis_url)
+app.conf.update(
+    broker_transport_options={"global_keyprefix": settings.redis_prefix},
+    broker_connection_max_retries=None,
+    task_ignore_result=True,
+    worker_enable_remote_control=False,
+)
+
+
+def set_up_logging(**_signal_arguments: object) -> None:
+    configure_logging(settings.log_level)
+
+
+def send_outbox() -> None:
+    with Session(get_engine()) as session:
+        send_due_mails(session, settings)
+
+
+def clean_up_database() -> None:
+    with Session(get_engine()) as session:
+        delete_expired_rows(session)
+
+
+signals.setup_logging.connect(set_up_logging)
+for job, interval_seconds in (
+    (send_outbox, OUTBOX_INTERVAL_SECONDS),
+    (clean_up_database, CLEANUP_INTERVAL_SECONDS),
+):
+    # With `expires`, runs do not accumulate in Redis while no worker is up.
+    app.add_periodic_task(interval_seconds, app.task(job).s(), expires=interval_seconds)

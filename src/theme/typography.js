@@ -19,6 +19,8 @@ export const textVariants = {
   strong: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 22 },
   small: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
   smallStrong: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 20 },
+  button: { fontFamily: fonts.semiBold, fontSize: 17, lineHeight: 24 },
+  chip: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 20 },
   tag: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 20 },
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 18 },
   heading: { ...HEADING_FONT, fontSize: 16, lineHeight: 22 },

@@ -1,0 +1,6 @@
+import { useWindowDimensions } from 'react-native';
+
+import { sizes } from '../theme';
+
+/** Returns whether the window is wide enough for two panes. */
+export const useIsTablet = () => useWindowDimensions().width >= sizes.tabletWidth;

@@ -2,28 +2,29 @@ import i18n from 'i18next';
 
 import { addDays, getBusinessDate, toIndiaMoment } from '../domain/dates';
 
-/** `value` is a `YYYY-MM-DD` date or an instant. */
-const getDateParts = value => {
+// `value` is a `YYYY-MM-DD` date or an instant. `options.language` overrides the UI language.
+
+const getDateParts = (value, { language } = {}) => {
   const date = typeof value === 'number' ? getBusinessDate(value) : value;
   const [year, month, day] = date.split('-').map(Number);
-  return { year, monthName: i18n.t(`common:months.${month}`), day };
+  return { year, monthName: i18n.t(`common:months.${month}`, { lng: language }), day };
 };
 
 /** `11 Jan 2027` */
-export const formatCalendarDate = value => {
-  const { year, monthName, day } = getDateParts(value);
+export const formatCalendarDate = (value, options) => {
+  const { year, monthName, day } = getDateParts(value, options);
   return `${day} ${monthName} ${year}`;
 };
 
 /** `11 Jan` */
-export const formatDayAndMonth = value => {
-  const { monthName, day } = getDateParts(value);
+export const formatDayAndMonth = (value, options) => {
+  const { monthName, day } = getDateParts(value, options);
   return `${day} ${monthName}`;
 };
 
 /** `Jan 2027` */
-export const formatMonthAndYear = value => {
-  const { year, monthName } = getDateParts(value);
+export const formatMonthAndYear = (value, options) => {
+  const { year, monthName } = getDateParts(value, options);
   return `${monthName} ${year}`;
 };
 
@@ -39,8 +40,8 @@ export const formatRelativeDate = (date, today) => {
 export const formatTimeOfDay = instant => toIndiaMoment(instant).format('h:mm a');
 
 /** `11 Jan 2027, 6:42 pm`, in Asia/Kolkata. */
-export const formatDateTime = instant =>
-  `${formatCalendarDate(instant)}, ${formatTimeOfDay(instant)}`;
+export const formatDateTime = (instant, options) =>
+  `${formatCalendarDate(instant, options)}, ${formatTimeOfDay(instant)}`;
 
 /** `02/28`, or a dash for an item without expiry. */
 export const formatExpiry = expiry =>

@@ -28,6 +28,6 @@ const { formatter } = i18n.services;
 formatter.add('grouped', formatCount);
 formatter.add('money', formatMoneyShort);
 formatter.add('expiry', formatExpiry);
-formatter.add('calendarDate', formatCalendarDate);
+formatter.add('calendarDate', (value, language) => formatCalendarDate(value, { language }));
 
 export { i18n };

@@ -8,6 +8,7 @@ import { colors, fonts, radius, sizes } from '../../theme';
 import { AppText } from '../content/AppText';
 import { BareInput } from '../inputs/BareInput';
 import { IconAction } from './IconAction';
+import { Touchable } from './Touchable';
 
 const REPEAT_INTERVAL_MS = 120;
 
@@ -38,7 +39,8 @@ const StepButton = ({ onStep, isDisabled, ...props }) => {
 
 /**
  * An integer that is typed, or stepped by buttons that repeat while held. Text outside `minimum`
- * and `maximum` is not reported, and reverts to `value` on blur.
+ * and `maximum` is not reported, and reverts to `value` on blur. With `onPressValue` the value
+ * is a button in place of an input.
  */
 export const QuantityStepper = ({
   value,
@@ -50,6 +52,7 @@ export const QuantityStepper = ({
   displayText = String(value),
   onDecrement,
   onIncrement,
+  onPressValue,
   style,
 }) => {
   const { t } = useTranslation();
@@ -72,6 +75,12 @@ export const QuantityStepper = ({
     setDraftText(null);
   };
 
+  const valueText = (
+    <AppText variant="strong" align="center" style={isFocused && styles.invisible}>
+      {displayText}
+    </AppText>
+  );
+
   return (
     <View style={[styles.stepper, isFocused && styles.focused, style]}>
       <StepButton
@@ -80,23 +89,32 @@ export const QuantityStepper = ({
         isDisabled={!onDecrement && value <= minimum}
         onStep={() => applyStep(-step, onDecrement)}
       />
-      <View style={styles.value}>
-        <AppText variant="strong" align="center" style={isFocused && styles.invisible}>
-          {displayText}
-        </AppText>
-        <BareInput
-          aria-label={label}
-          inputMode="numeric"
-          enterKeyHint="done"
-          selectTextOnFocus
-          maxLength={String(maximum).length}
-          value={draftText ?? String(value)}
-          onChangeText={changeText}
-          onFocus={() => setIsFocused(true)}
-          onBlur={endEditing}
-          style={[styles.input, !isFocused && styles.invisible]}
-        />
-      </View>
+      {onPressValue ? (
+        <Touchable
+          label={label}
+          aria-valuetext={displayText}
+          onPress={() => onPressValue()}
+          style={styles.value}
+        >
+          {valueText}
+        </Touchable>
+      ) : (
+        <View style={styles.value}>
+          {valueText}
+          <BareInput
+            aria-label={label}
+            inputMode="numeric"
+            enterKeyHint="done"
+            selectTextOnFocus
+            maxLength={String(maximum).length}
+            value={draftText ?? String(value)}
+            onChangeText={changeText}
+            onFocus={() => setIsFocused(true)}
+            onBlur={endEditing}
+            style={[styles.input, !isFocused && styles.invisible]}
+          />
+        </View>
+      )}
       <StepButton
         icon="plus"
         label={t('inputs.increase', { label })}

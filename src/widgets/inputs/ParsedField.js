@@ -18,14 +18,16 @@ export const ParsedField = ({ value, onChange, parse, format = String, mask, ...
     onChange(parsedValue);
   };
 
-  // The parent may apply a change in a later render, or store a blank or zero in its own way.
-  // The draft therefore ends only when `value` changes to something that was not typed.
-  const [lastValue, setLastValue] = useState(value);
-  if (!Object.is(value, lastValue)) {
-    setLastValue(value);
-    if (draft && !Object.is(value, draft.value) && (value || draft.value)) {
-      setDraft(null);
-    }
+  // The draft ends when `value` changes to something that was not typed. A parent may answer
+  // blank or invalid text with null or 0 in the same render, which does not end it.
+  const [rendered, setRendered] = useState({ value, draft });
+  const hasValueChanged = !Object.is(value, rendered.value);
+  const hasDraftChanged = draft !== rendered.draft;
+  if (hasValueChanged || hasDraftChanged) {
+    setRendered({ value, draft });
+  }
+  if (hasValueChanged && draft && !Object.is(value, draft.value) && !(hasDraftChanged && !value)) {
+    setDraft(null);
   }
 
   const formattedText = isBlank(value) ? '' : format(value);

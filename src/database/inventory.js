@@ -1,7 +1,8 @@
-import { listStockedMedicines } from './medicines';
-import { createStockFilter } from './stockFilters';
+import { addDays } from '../domain/dates';
+import { sumField } from '../domain/money';
 
-export const EXPIRY_FILTER_DAY_COUNTS = [30, 60, 90];
+import { listStockedMedicines } from './medicines';
+import { NEXT_EXPIRY, createStockFilter } from './stockFilters';
 
 /** Counts the medicines that match `options.filter`; by default, all that are not archived. */
 export const countMedicines = async (database, options = {}) => {
@@ -22,6 +23,32 @@ export const countStockAlerts = async (database, { today, expiryAlertDays }) => 
     dayCount: expiryAlertDays,
   }),
 });
+
+/** Counts the medicines of every filter. `expiringCounts` is parallel to `dayCounts`. */
+export const countInventoryFilters = async (database, { today, dayCounts }) => {
+  const { condition, parameters } = createStockFilter({
+    filter: 'expiring',
+    today,
+    dayCount: Math.max(...dayCounts),
+  });
+  const expiryGroups = await database.all(
+    `SELECT ${NEXT_EXPIRY} AS nextExpiry, count(*) AS medicineCount
+    FROM stockSummaries AS summary WHERE ${condition} GROUP BY nextExpiry`,
+    [today, today, today, ...parameters]
+  );
+  const countExpiringBy = lastDate =>
+    sumField(
+      expiryGroups.filter(group => group.nextExpiry <= lastDate),
+      'medicineCount'
+    );
+  return {
+    allCount: await countMedicines(database),
+    lowStockCount: await countMedicines(database, { filter: 'low', today }),
+    expiredCount: await countMedicines(database, { filter: 'expired', today }),
+    archivedCount: await countMedicines(database, { filter: 'archived' }),
+    expiringCounts: dayCounts.map(dayCount => countExpiringBy(addDays(today, dayCount))),
+  };
+};
 
 /** Returns a page of the medicines that match `filter`: by expiry if expiring, else by name. */
 export const listInventory = async (database, { filter, dayCount, today, limit, offset = 0 }) => {

@@ -9,7 +9,7 @@ import { addDays } from '../domain/dates';
 
 // The first expiry in stock on or after a date, which it takes three times. Only a medicine with
 // both expired and unexpired stock needs its batches read.
-const NEXT_EXPIRY = `CASE
+export const NEXT_EXPIRY = `CASE
   WHEN earliestExpiry >= ? THEN earliestExpiry
   WHEN inStockUntil >= ? THEN (
     SELECT expiry FROM batches AS batch

@@ -1,5 +1,6 @@
 import { isExpired } from './dates';
 import { sumField } from './money';
+import { splitQuantity } from './quantity';
 
 /**
  * Batch rows with the same number, expiry, pack size and MRP, which sell as one batch.
@@ -81,4 +82,10 @@ export const allocateCount = (batch, countedQuantity) => {
     const quantity = keptQuantity + (row === newestRow ? surplusQuantity : 0);
     return { id: row.id, quantity, quantityDelta: quantity - row.quantity };
   });
+};
+
+/** Returns `quantity` after a pack size correction, which keeps the number of whole packs. */
+export const convertPackSize = (quantity, previousUnitsPerPack, unitsPerPack) => {
+  const { packCount, looseCount } = splitQuantity(quantity, previousUnitsPerPack);
+  return packCount * unitsPerPack + Math.min(looseCount, unitsPerPack - 1);
 };

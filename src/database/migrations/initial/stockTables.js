@@ -18,6 +18,7 @@ export const STOCK_STATEMENTS = [
     preferredSupplierId TEXT,
     archivedAt INTEGER
   )`,
+  'CREATE INDEX medicinesByGstRate ON medicines (gstRate, archivedAt)',
 
   // A GTIN is stored at 14 digits.
   `CREATE TABLE barcodes (

@@ -51,8 +51,7 @@ def create_api() -> FastAPI:
         version="1.0.0",
         lifespan=run_live_hub,
         responses={"4XX": {"model": ErrorBody, "description": "The request is refused"}},
-        docs_url=None,
-        redoc_url=None,
+        docs=None,
     )
     api.exception_handler(ApiError)(render_api_error)
     api.exception_handler(RequestValidationError)(render_validation_error)

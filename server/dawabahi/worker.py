@@ -36,7 +36,7 @@ def send_outbox() -> None:
 
 
 def clean_up_database() -> None:
-    with Session(get_engine()) as session:
+    with Session(get_engine()) as session, session.begin():
         delete_expired_rows(session)
 
 

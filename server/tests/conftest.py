@@ -2,7 +2,10 @@
 
 import os
 import secrets
+import time
+from datetime import timedelta
 from pathlib import Path
+from types import SimpleNamespace
 
 import pytest
 from alembic import command
@@ -12,6 +15,7 @@ from sqlalchemy import make_url, text
 from sqlalchemy.orm import Session
 
 from dawabahi.app import create_app
+from dawabahi.core import clock
 from dawabahi.core.config import Settings, get_settings
 from dawabahi.core.database import create_database_engine, get_engine
 from tests.support import create_owner, create_staff
@@ -43,6 +47,7 @@ def settings(database_url):
         patch.setenv("SECRET_KEY", secrets.token_hex(32))
         patch.setenv("SIGNUPS_PER_ADDRESS", "1000000")
         patch.setenv("FAILED_ATTEMPTS_PER_ADDRESS", "1000000")
+        patch.setenv("LOG_LEVEL", "WARNING")
         command.upgrade(Config(ALEMBIC_CONFIG_PATH), "head")
         yield get_settings()
         get_engine().dispose()
@@ -58,6 +63,18 @@ def client(settings):
 def session(settings):
     with Session(get_engine()) as session:
         yield session
+
+
+@pytest.fixture
+def advance_clock(monkeypatch):
+    """Stop the clock of `get_current_instant`, and return a function that advances it."""
+    stopped_time = SimpleNamespace(nanoseconds=time.time_ns())
+    monkeypatch.setattr(clock, "time", SimpleNamespace(time_ns=lambda: stopped_time.nanoseconds))
+
+    def advance_clock(**duration):
+        stopped_time.nanoseconds += int(timedelta(**duration).total_seconds()) * 10**9
+
+    return advance_clock
 
 
 @pytest.fixture

@@ -1,6 +1,7 @@
 """Helpers that create users, stores and devices through the API."""
 
 import secrets
+import time
 from dataclasses import dataclass, replace
 from uuid import uuid4
 
@@ -52,6 +53,15 @@ def read_error(response):
     return response.status_code, response.json()["code"]
 
 
+def wait_until(get_result, timeout_seconds=30):
+    """Poll `get_result` and return its first truthy result."""
+    deadline = time.monotonic() + timeout_seconds
+    while not (result := get_result()):
+        assert time.monotonic() < deadline, f"No truthy result in {timeout_seconds} seconds"
+        time.sleep(0.05)
+    return result
+
+
 def generate_phone():
     return f"9{secrets.randbelow(10**9):09d}"
 
@@ -88,6 +98,10 @@ def post_sign_in(client, login, password=PASSWORD):
 
 def sign_in(client, login):
     return create_caller(client, login, read_json(post_sign_in(client, login)))
+
+
+def post_refresh(client, refresh_token):
+    return client.post("/auth/refresh", json={"refreshToken": refresh_token})
 
 
 def build_store_body(**fields):

@@ -3,6 +3,7 @@
 import math
 import time
 from dataclasses import dataclass
+from functools import cache
 from typing import Literal
 from uuid import UUID
 
@@ -35,6 +36,11 @@ def create_revoked_session_error() -> ApiError:
     return create_token_error("The token's auth session is revoked")
 
 
+@cache
+def get_signing_key() -> jwt.Key:
+    return jwt.Key.from_secret(get_settings().secret_key.get_secret_value(), ALGORITHM)
+
+
 def encode_token(auth_session: AuthSession, kind: TokenKind, lifetime_seconds: int) -> str:
     payload = {
         "aud": kind,
@@ -43,13 +49,12 @@ def encode_token(auth_session: AuthSession, kind: TokenKind, lifetime_seconds: i
         "gen": auth_session.generation,
         "exp": math.ceil(time.time()) + lifetime_seconds,
     }
-    return jwt.encode(payload, get_settings().secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, get_signing_key(), ALGORITHM)
 
 
 def decode_token(token: str, kind: TokenKind) -> TokenClaims:
-    secret_key = get_settings().secret_key.get_secret_value()
     try:
-        payload = jwt.decode(token, secret_key, [ALGORITHM], audience=kind)
+        payload = jwt.decode(token, get_signing_key(), [ALGORITHM], audience=kind)
     except jwt.InvalidTokenError as error:
         raise create_token_error(f"The {kind} token is invalid or expired") from error
     return TokenClaims(UUID(payload["sub"]), UUID(payload["sid"]), payload["gen"], payload["exp"])

@@ -1,8 +1,8 @@
-import asyncio
 import time
 from contextlib import suppress
 from uuid import UUID
 
+import anyio
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
@@ -35,7 +35,7 @@ def load_store_ids(claims: TokenClaims) -> list[UUID]:
 
 
 async def receive_claims(socket: WebSocket) -> TokenClaims:
-    async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
+    with anyio.fail_after(AUTHENTICATION_TIMEOUT_SECONDS):
         frame = await socket.receive()
     if frame["type"] == "websocket.disconnect":
         raise WebSocketDisconnect
@@ -81,9 +81,10 @@ async def stream_changes(socket: WebSocket) -> None:
     try:
         claims = await receive_claims(socket)
         lifetime_seconds = claims.expires_at_seconds - time.time()
-        async with asyncio.timeout(lifetime_seconds), asyncio.TaskGroup() as tasks:
-            tasks.create_task(wait_for_disconnect(socket))
-            tasks.create_task(send_events(socket, claims))
+        with anyio.fail_after(lifetime_seconds):
+            async with anyio.create_task_group() as tasks:
+                tasks.start_soon(wait_for_disconnect, socket)
+                tasks.start_soon(send_events, socket, claims)
     except* WebSocketDisconnect:
         pass
     except* (ApiError, TimeoutError, ValidationError):

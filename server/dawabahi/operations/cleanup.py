@@ -16,4 +16,3 @@ def delete_expired_rows(session: Session) -> None:
     session.execute(delete(RateLimitCounter).where(RateLimitCounter.window_ends_at < now))
     session.execute(delete(Invite).where(Invite.expires_at < now))
     session.execute(delete(OutboxMail).where(OutboxMail.expires_at < now))
-    session.commit()

@@ -13,6 +13,7 @@ import reports from './reports.json';
 import returns from './returns.json';
 import scanning from './scanning.json';
 import settings from './settings.json';
+import shell from './shell.json';
 import suppliers from './suppliers.json';
 import sync from './sync.json';
 
@@ -32,6 +33,7 @@ export const englishResources = {
   returns,
   scanning,
   settings,
+  shell,
   suppliers,
   sync,
 };

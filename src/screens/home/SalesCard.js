@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatDayAndMonth, formatMoneyShort } from '../../localization';
+import { colors, radius, spacing } from '../../theme';
+import { AppText } from '../../widgets';
+
+const CHART_HEIGHT = 62;
+const MIN_BAR_HEIGHT = 3;
+
+// A longer amount, such as ₹12,34,567, does not fit beside the chart in the large type.
+const MAX_LARGE_AMOUNT_LENGTH = 7;
+
+const WeekChart = ({ dailySales }) => {
+  const { t } = useTranslation('home');
+  const peakPaise = Math.max(1, ...dailySales.map(day => day.salesPaise));
+  const summary = dailySales
+    .map(day => `${formatDayAndMonth(day.date)} ${formatMoneyShort(day.salesPaise)}`)
+    .join(', ');
+  return (
+    <View accessible role="img" aria-label={t('weekChart', { summary })} style={styles.chart}>
+      {dailySales.map((day, index) => (
+        <View
+          key={day.date}
+          style={[
+            styles.bar,
+            index === dailySales.length - 1 && styles.todayBar,
+            { height: Math.max((day.salesPaise / peakPaise) * CHART_HEIGHT, MIN_BAR_HEIGHT) },
+          ]}
+        />
+      ))}
+    </View>
+  );
+};
+
+/** Today's sales and bill count beside the week's bars. The last of `dailySales` is today. */
+export const SalesCard = ({ dailySales }) => {
+  const { t } = useTranslation('home');
+  const { salesPaise, billCount } = dailySales[dailySales.length - 1];
+  const amount = formatMoneyShort(salesPaise);
+  return (
+    <View style={styles.card}>
+      <View style={styles.figures}>
+        <AppText variant="small" color="onDarkSecondary">
+          {t('todaySales')}
+        </AppText>
+        <AppText
+          variant={amount.length > MAX_LARGE_AMOUNT_LENGTH ? 'figure' : 'display'}
+          color="onDark"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {amount}
+        </AppText>
+        <AppText variant="small" color="onDarkSecondary">
+          {t('common:counts.bill', { count: billCount })}
+        </AppText>
+      </View>
+      <WeekChart dailySales={dailySales} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    minHeight: 120,
+    padding: spacing.lg,
+    borderRadius: radius.control,
+    backgroundColor: colors.darkPanel,
+  },
+  figures: { flex: 1, justifyContent: 'space-between' },
+  chart: { flexDirection: 'row', alignItems: 'flex-end', gap: 5, marginBottom: 2 },
+  bar: {
+    width: 13,
+    borderTopLeftRadius: 3,
+    borderTopRightRadius: 3,
+    backgroundColor: colors.primaryMuted,
+  },
+  todayBar: { backgroundColor: colors.primary },
+});

@@ -1,0 +1,19 @@
+import { render } from '@testing-library/react-native';
+
+import { ServicesContext } from '../../src/services';
+import { FeedbackProvider } from '../../src/widgets';
+import { createTestServices } from './testServices';
+
+/** Returns a wrapper with the providers that widgets need, and the stand-ins' `controls`. */
+export const createWidgetWrapper = () => {
+  const { services, controls } = createTestServices();
+  const wrapper = ({ children }) => (
+    <ServicesContext value={services}>
+      <FeedbackProvider>{children}</FeedbackProvider>
+    </ServicesContext>
+  );
+  return { wrapper, controls };
+};
+
+/** Renders `element` without a store or a navigator. */
+export const renderWidget = element => render(element, { wrapper: createWidgetWrapper().wrapper });

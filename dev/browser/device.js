@@ -1,7 +1,7 @@
 import { createUserActions } from './userActions';
 
 const ACTION_TIMEOUT_MS = 15_000;
-const LOAD_TIMEOUT_MS = 60_000;
+const LOAD_TIMEOUT_MS = 30_000;
 
 /** Screen sizes in points, with the status bar and home bar of a typical device of that size. */
 export const SCREENS_BY_SIZE = {
@@ -24,6 +24,17 @@ const collectErrors = page => {
     }
   });
   return errors;
+};
+
+// These two predicates run in the page.
+const isOnRoute = routeName => {
+  const navigationRef = window.preview?.navigationRef;
+  return navigationRef?.isReady() && navigationRef.getCurrentRoute()?.name === routeName;
+};
+
+const isSynchronized = () => {
+  const { syncStatus } = window.preview.runtime.reduxStore.getState();
+  return !syncStatus.isSyncing && syncStatus.unsentCount === 0 && !syncStatus.errorCode;
 };
 
 const createRemoteControls = page => ({
@@ -63,7 +74,23 @@ export const openBrowserDevice = async (browser, previewUrl, options = {}) => {
   const errors = collectErrors(page);
   const devTools = await profile.newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  const pageErrorPromise = new Promise(resolve => page.once('pageerror', resolve));
   await page.goto(previewUrl);
+
+  const waitForPreview = async (predicate, argument) => {
+    const result = await Promise.race([
+      page.waitForFunction(predicate, argument, { timeout: LOAD_TIMEOUT_MS }).catch(error => error),
+      pageErrorPromise,
+    ]);
+    if (result instanceof Error) {
+      const status = await page.evaluate(
+        () => window.preview?.runtime.reduxStore.getState().syncStatus
+      );
+      throw new Error(
+        `${predicate.name}(${argument ?? ''}) failed: ${result.message} syncStatus=${JSON.stringify(status)}`
+      );
+    }
+  };
 
   return {
     ...createUserActions(page),
@@ -72,15 +99,9 @@ export const openBrowserDevice = async (browser, previewUrl, options = {}) => {
     controls: createRemoteControls(page),
     navigate: (routeName, params) =>
       page.evaluate(args => window.preview.navigationRef.navigate(...args), [routeName, params]),
-    waitForRoute: routeName =>
-      page.waitForFunction(
-        name => {
-          const navigationRef = window.preview?.navigationRef;
-          return navigationRef?.isReady() && navigationRef.getCurrentRoute()?.name === name;
-        },
-        routeName,
-        { timeout: LOAD_TIMEOUT_MS }
-      ),
+    waitForRoute: routeName => waitForPreview(isOnRoute, routeName),
+    /** Waits until the server has every change of this device and no sync is running. */
+    waitForSync: () => waitForPreview(isSynchronized),
     close: () => profile.close(),
   };
 };

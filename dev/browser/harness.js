@@ -1,4 +1,11 @@
-import { startTemporaryServer } from '../server/temporaryServer';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { saveSession } from '../headless/storedSession';
+import { HOST } from '../server/environment';
+import { findFreePort, waitForUrl } from '../server/processes';
+import { createTemporaryServer } from '../server/temporaryServer';
+import { createMemoryStorage, createStorageServices } from '../standIns/storage';
 import { launchChromium } from './chromium';
 import { openBrowserDevice } from './device';
 import { buildPreview, startBundledPreview } from './previewServer';
@@ -8,17 +15,32 @@ import { buildPreview, startBundledPreview } from './previewServer';
  * each of them; the caller runs those in reverse order.
  */
 export const startBrowserHarness = async addCleanup => {
-  const server = await startTemporaryServer();
+  const outputDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'dawabahi-preview-'));
+  addCleanup(() => fs.rmSync(outputDirectory, { recursive: true }));
+  await buildPreview(outputDirectory);
+
+  const server = createTemporaryServer();
   addCleanup(server.dispose);
-  const bundle = await buildPreview();
-  addCleanup(bundle.remove);
-  const preview = await startBundledPreview(bundle.outDir, server.url);
-  addCleanup(preview.close);
+  await server.initialize();
+
+  const port = await findFreePort();
+  const previewUrl = `http://${HOST}:${port}`;
+  const preview = startBundledPreview({ port, apiUrl: server.url, outputDirectory });
+  addCleanup(preview.stop);
+  await waitForUrl(previewUrl, preview);
+
   const browser = await launchChromium();
   addCleanup(() => browser.close());
 
-  return {
-    server,
-    openDevice: options => openBrowserDevice(browser, preview.url, options),
+  /** Opens a new browser profile, signed in as `account` if that is given. */
+  const openDevice = async ({ account, ...options } = {}) => {
+    const storage = createMemoryStorage();
+    if (account) {
+      await saveSession(server.url, account, createStorageServices(storage));
+    }
+    const storageEntries = storage.listEntries();
+    return openBrowserDevice(browser, previewUrl, { ...options, storageEntries });
   };
+
+  return { server, openDevice };
 };

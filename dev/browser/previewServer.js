@@ -1,66 +1,28 @@
-import fs from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
-import { build, createServer, preview } from 'vite';
-import { HOST } from '../server/environment';
+import { HOST, PROJECT_DIRECTORY } from '../server/environment';
+import { startProcess, waitForSuccess } from '../server/processes';
 
-const CONFIG_FILE = path.join(__dirname, '../preview/vite.config.mjs');
-const BASE_CONFIG = { configFile: CONFIG_FILE, configLoader: 'native', logLevel: 'error' };
+const VITE_PATH = path.join(PROJECT_DIRECTORY, 'node_modules/.bin/vite');
+const CONFIG_PATH = path.join(PROJECT_DIRECTORY, 'dev/preview/vite.config.mjs');
 
-// dev/preview/main.js keeps this cookie equal to `controls.isOnline`.
-const dropOfflineRequest = request => {
-  if (request.headers.cookie?.includes('isOnline=false')) {
-    request.socket.destroy();
-    return false;
-  }
-  return undefined;
-};
+const startVite = (args, environment, onOutput) =>
+  startProcess(VITE_PATH, [...args, '--config', CONFIG_PATH, '--logLevel', 'error'], {
+    env: { ...process.env, NODE_ENV: 'development', ...environment },
+    onOutput,
+  });
 
-const createServerOptions = (port, apiUrl) => ({
-  host: HOST,
-  port,
-  strictPort: true,
-  proxy: {
-    '/api/': {
-      target: apiUrl,
-      ws: true,
-      bypass: dropOfflineRequest,
-      rewrite: url => url.replace(/^\/api/, ''),
-    },
-  },
-});
-
-const describeServer = server => ({
-  url: `http://${HOST}:${server.httpServer.address().port}`,
-  close: () => server.close(),
-});
+const getListenArguments = port => ['--host', HOST, '--port', String(port), '--strictPort'];
 
 /** Serves the preview from its sources, reloading on each edit. */
-export const startDevelopmentPreview = async (port, apiUrl) => {
-  const server = await createServer({ ...BASE_CONFIG, server: createServerOptions(port, apiUrl) });
-  return describeServer(await server.listen());
-};
+export const startDevelopmentPreview = ({ port, apiUrl, onOutput }) =>
+  startVite(['dev', ...getListenArguments(port)], { DAWABAHI_API_URL: apiUrl }, onOutput);
 
-/** Bundles the preview into a new temporary directory. React's development warnings stay on. */
-export const buildPreview = async () => {
-  const outDir = fs.mkdtempSync(path.join(os.tmpdir(), 'dawabahi-preview-'));
-  const remove = () => fs.rmSync(outDir, { recursive: true, force: true });
-  try {
-    await build({
-      ...BASE_CONFIG,
-      mode: 'development',
-      define: { 'process.env.NODE_ENV': JSON.stringify('development') },
-      build: { outDir },
-    });
-  } catch (error) {
-    remove();
-    throw error;
-  }
-  return { outDir, remove };
-};
+/** Bundles the preview into `outputDirectory`, with React's development warnings. */
+export const buildPreview = outputDirectory =>
+  waitForSuccess(startVite(['build', '--mode', 'development', '--outDir', outputDirectory]));
 
-/** Serves the bundle in `outDir` on a free port. */
-export const startBundledPreview = async (outDir, apiUrl) =>
-  describeServer(
-    await preview({ ...BASE_CONFIG, build: { outDir }, preview: createServerOptions(0, apiUrl) })
-  );
+/** Serves the bundle in `outputDirectory`. */
+export const startBundledPreview = ({ port, apiUrl, outputDirectory }) =>
+  startVite(['preview', '--outDir', outputDirectory, ...getListenArguments(port)], {
+    DAWABAHI_API_URL: apiUrl,
+  });

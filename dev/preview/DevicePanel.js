@@ -1,5 +1,6 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { createFileUri } from '../standIns/files';
+import { ReceiptPicture, SavePdfButton } from './PrintedOutput';
 
 const SWITCH_LABELS = {
   isOnline: 'Online',
@@ -18,6 +19,7 @@ const LatestOutputs = ({ state }) => {
   const url = state.openedUrls.at(-1);
   const text = state.sharedTexts.at(-1);
   const file = state.sharedFiles.at(-1);
+  const pdfDocument = state.pdfDocuments.at(-1);
   const printJob = state.printJobs.at(-1);
   return (
     <>
@@ -34,7 +36,8 @@ const LatestOutputs = ({ state }) => {
           </a>
         </p>
       )}
-      {printJob && <p>Printed {printJob.bytes.length} bytes</p>}
+      {pdfDocument && <SavePdfButton pdfDocument={pdfDocument} />}
+      {printJob && <ReceiptPicture bytes={printJob.bytes} />}
     </>
   );
 };

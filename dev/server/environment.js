@@ -8,18 +8,19 @@ export const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
 const DEFAULT_ENVIRONMENT = {
   DATABASE_URL: `postgresql://${HOST}:5432/dawabahi_dev`,
   REDIS_URL: `redis://${HOST}:6379/0`,
+  LOG_LEVEL: 'WARNING',
+  PYTHONUNBUFFERED: '1',
   SECRET_KEY: 'development-only-signing-secret-never-deploy',
 };
 
 /** Returns the process environment with localhost defaults for the server's settings. */
 export const getServerEnvironment = () => ({ ...DEFAULT_ENVIRONMENT, ...process.env });
 
-/** Returns `environment[name]`, a URL, with its path replaced by `pathName`. */
-export const replaceUrlPath = (environment, name, pathName) => {
-  if (!URL.canParse(environment[name])) {
-    throw new Error(`${name} must be a URL, but is "${environment[name]}"`);
+export const replaceDatabaseName = (databaseUrl, databaseName) => {
+  if (!URL.canParse(databaseUrl)) {
+    throw new Error(`DATABASE_URL must be a URL, but is "${databaseUrl}"`);
   }
-  const url = new URL(environment[name]);
-  url.pathname = pathName;
+  const url = new URL(databaseUrl);
+  url.pathname = databaseName;
   return url.href;
 };

@@ -53,6 +53,16 @@ export const startProcess = (program, args, { onOutput, ...spawnOptions }) => {
   };
 };
 
+/** Waits for `childProcess` to exit, and throws with its output unless the exit code is 0. */
+export const waitForSuccess = async childProcess => {
+  const exitCode = await childProcess.waitForExit();
+  if (exitCode !== 0) {
+    throw new Error(
+      `${childProcess.commandLine} exited with code ${exitCode}:\n${childProcess.getOutput()}`
+    );
+  }
+};
+
 const isResponding = url =>
   fetch(url).then(
     response => response.ok,

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { HOST, SERVER_DIRECTORY } from './environment';
-import { startProcess } from './processes';
+import { startProcess, waitForSuccess } from './processes';
 
 const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
 const MANAGE_SERVICES_PATH = path.join(__dirname, 'manage_services.py');
@@ -16,13 +16,7 @@ export const startPython = (args, options) => {
   return startProcess(PYTHON_PATH, args, { cwd: SERVER_DIRECTORY, ...options });
 };
 
-const runPython = async (args, env) => {
-  const python = startPython(args, { env });
-  const exitCode = await python.waitForExit();
-  if (exitCode !== 0) {
-    throw new Error(`${python.commandLine} exited with code ${exitCode}:\n${python.getOutput()}`);
-  }
-};
+const runPython = (args, env) => waitForSuccess(startPython(args, { env }));
 
 /** Checks Redis, creates the database at `env.DATABASE_URL` if it is missing, and migrates it. */
 export const prepareDatabase = async env => {

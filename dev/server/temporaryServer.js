@@ -1,36 +1,34 @@
 import { randomBytes } from 'node:crypto';
-import { getServerEnvironment, HOST, replaceUrlPath } from './environment';
+import { getServerEnvironment, HOST, replaceDatabaseName } from './environment';
 import { findFreePort, waitForUrl } from './processes';
 import { dropDatabase, getUvicornArguments, prepareDatabase, startPython } from './python';
 
-// `npm run dev` uses Redis database 0, and its worker must not take the tests' jobs.
-const TEST_REDIS_DATABASE = '1';
-
 /**
- * Starts the real API on a free port with a new PostgreSQL database. `stop` and `start` keep the
- * port and the data; `dispose` stops the process and drops the database.
+ * Returns the real API with a PostgreSQL database of its own. `initialize` creates the database and
+ * starts the API on a free port; `stop` and `start` keep the port and the data; `dispose` stops the
+ * API and drops the database.
  */
-export const startTemporaryServer = async (environmentOverrides = {}) => {
+export const createTemporaryServer = environmentOverrides => {
   const baseEnvironment = getServerEnvironment();
   const databaseName = `dawabahi_test_${randomBytes(6).toString('hex')}`;
   const env = {
     ...baseEnvironment,
-    DATABASE_URL: replaceUrlPath(baseEnvironment, 'DATABASE_URL', databaseName),
-    REDIS_URL: replaceUrlPath(baseEnvironment, 'REDIS_URL', TEST_REDIS_DATABASE),
+    DATABASE_URL: replaceDatabaseName(baseEnvironment.DATABASE_URL, databaseName),
     ...environmentOverrides,
   };
   let uvicorn;
-  let port;
 
   const server = {
     environment: env,
-    get url() {
-      return `http://${HOST}:${port}`;
-    },
+    url: null,
     getOutput: () => uvicorn.getOutput(),
+    async initialize() {
+      await prepareDatabase(env);
+      server.url = `http://${HOST}:${await findFreePort()}`;
+      await server.start();
+    },
     async start() {
-      port ??= await findFreePort();
-      uvicorn = startPython(getUvicornArguments(port), { env });
+      uvicorn = startPython(getUvicornArguments(new URL(server.url).port), { env });
       await waitForUrl(`${server.url}/health`, uvicorn);
     },
     async stop() {
@@ -41,14 +39,5 @@ export const startTemporaryServer = async (environmentOverrides = {}) => {
       await dropDatabase(env);
     },
   };
-
-  try {
-    await prepareDatabase(env);
-    await server.start();
-  } catch (error) {
-    // Dropping fails too when PostgreSQL is the cause; the first error explains more.
-    await Promise.allSettled([server.dispose()]);
-    throw error;
-  }
   return server;
 };

@@ -1,9 +1,10 @@
 const KEYCHAIN_KEY_PREFIX = 'keychain:';
 
-/** Creates the part of the Web Storage interface that `createStorageServices` uses. */
+/** Creates an in-memory Web Storage object for `createStorageServices`. */
 export const createMemoryStorage = () => {
   const valuesByKey = new Map();
   return {
+    listEntries: () => [...valuesByKey],
     getItem: key => valuesByKey.get(key) ?? null,
     setItem: (key, value) => valuesByKey.set(key, value),
     removeItem: key => valuesByKey.delete(key),

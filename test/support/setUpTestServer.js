@@ -1,27 +1,13 @@
-import { startTemporaryServer } from '../../dev/server/temporaryServer';
+import { createTemporaryServer } from '../../dev/server/temporaryServer';
 
 const SERVER_HOOK_TIMEOUT_MS = 180_000;
 const TEST_TIMEOUT_MS = 120_000;
 
 /** Runs the real server, with a database of its own, for the tests of the calling file. */
 export const setUpTestServer = environmentOverrides => {
-  let server;
-
+  const server = createTemporaryServer(environmentOverrides);
   jest.setTimeout(TEST_TIMEOUT_MS);
-  beforeAll(async () => {
-    server = await startTemporaryServer(environmentOverrides);
-  }, SERVER_HOOK_TIMEOUT_MS);
-  afterAll(() => server?.dispose(), SERVER_HOOK_TIMEOUT_MS);
-
-  return {
-    get url() {
-      return server.url;
-    },
-    get environment() {
-      return server.environment;
-    },
-    getOutput: () => server.getOutput(),
-    start: () => server.start(),
-    stop: () => server.stop(),
-  };
+  beforeAll(() => server.initialize(), SERVER_HOOK_TIMEOUT_MS);
+  afterAll(() => server.dispose(), SERVER_HOOK_TIMEOUT_MS);
+  return server;
 };

@@ -53,7 +53,7 @@ const allocateLine = (line, earlierLines, batch) => {
 /** Returns a reviewed cart's `billLines` rows: one for each batch row that a line spans. */
 export const createBillLines = (billId, { lines, totals }, { medicinesById }) =>
   lines.flatMap((line, position) => {
-    const medicine = medicinesById.get(line.medicineId);
+    const medicine = medicinesById[line.medicineId];
     const batch = findLineBatch(medicine.batches, line);
     const lineFigures = { ...totals.lines[position], quantity: line.quantity };
     let slicedQuantity = 0;

@@ -42,6 +42,35 @@ export const listMedicineIds = lines => [...new Set(lines.map(line => line.medic
 export const calculateCartTotal = ({ lines, billDiscountPaise }) =>
   roundToRupee(Math.max(sumGross(lines) - billDiscountPaise, 0));
 
+// Percentages never stack: a percentage on the bill replaces each line's.
+const applyPercent = (cart, discountBasisPoints, isCustomerDiscount) => ({
+  ...cart,
+  discountBasisPoints,
+  isCustomerDiscount,
+  lines: cart.lines.map(line => ({ ...line, discountBasisPoints })),
+});
+
+/** Returns `cart` with a discount on the bill. An unchanged percentage keeps each line's own. */
+export const applyBillDiscount = (cart, { discountBasisPoints, billDiscountPaise }) => ({
+  ...(discountBasisPoints === cart.discountBasisPoints
+    ? cart
+    : applyPercent(cart, discountBasisPoints, false)),
+  billDiscountPaise,
+});
+
+/** Returns `cart` for `customer`, or null. A customer's default discount comes and goes with them. */
+export const applyCustomer = (cart, customer) => {
+  const discountBasisPoints = customer?.defaultDiscountBasisPoints ?? 0;
+  const hasDefaultDiscount = discountBasisPoints > 0;
+  return {
+    ...(hasDefaultDiscount || cart.isCustomerDiscount
+      ? applyPercent(cart, discountBasisPoints, hasDefaultDiscount)
+      : cart),
+    customerId: customer?.id ?? null,
+    customerName: customer?.name ?? null,
+  };
+};
+
 /** Returns the fields that a cart line copies from a sellable batch. */
 export const copyBatchFields = ({ id, batchNo, expiry, unitsPerPack, mrpPaise }) => ({
   batchId: id,

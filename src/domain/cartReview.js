@@ -33,7 +33,7 @@ export const getMaxBillDiscount = (lines, limitBasisPoints) => {
 
 /** Returns the Problem of `line`, one of `lines`, or null. */
 export const findLineProblem = (line, lines, { medicinesById, store, user }) => {
-  const medicine = medicinesById.get(line.medicineId);
+  const medicine = medicinesById[line.medicineId];
   const batch = medicine && findLineBatch(medicine.batches, line);
   const { name } = medicine ?? line;
   if (!batch) {
@@ -124,7 +124,7 @@ const findPaymentProblem = ({ receivedTenders }, payment, { customer }) => {
 
 /** Returns `line` with its medicine's current tax rate and schedule, which do not change a price. */
 const applyMedicineDetails = (line, { medicinesById, store }) => {
-  const { name, gstRate, schedule } = medicinesById.get(line.medicineId) ?? line;
+  const { name, gstRate, schedule } = medicinesById[line.medicineId] ?? line;
   return {
     ...line,
     name,
@@ -137,7 +137,7 @@ const applyMedicineDetails = (line, { medicinesById, store }) => {
  * Prices a cart and finds the first Problem that blocks its save. New Bill calls this on every
  * change, and `saveBill` calls it again inside the transaction.
  *
- * @param {{medicinesById: Map<string, object>, customer: ?object, store: object, user: object}}
+ * @param {{medicinesById: object, customer: ?object, store: object, user: object}}
  *   environment `medicinesById` holds the cart's medicines with their batches in stock.
  */
 export const reviewCart = (cart, environment) => {

@@ -22,7 +22,7 @@ const findProblemType = ({
   );
   const line = { ...createCartLine(medicine, { batch: batches[0], quantity: 1 }), ...lineFields };
   const cart = { ...createCart('bill'), lines: Array(lineCount).fill(line), ...cartFields };
-  const medicinesById = new Map([[medicine.id, { ...medicine, batches }]]);
+  const medicinesById = { [medicine.id]: { ...medicine, batches } };
   return reviewCart(cart, { medicinesById, customer, store: STORE, user: { role } }).problem?.type;
 };
 

@@ -1,6 +1,12 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { copyBatchFields, createCart, haveSameBatch } from '../domain/cart';
+import {
+  applyBillDiscount,
+  applyCustomer,
+  copyBatchFields,
+  createCart,
+  haveSameBatch,
+} from '../domain/cart';
 import { createId } from '../domain/ids';
 import { MAX_QUANTITY } from '../domain/quantity';
 
@@ -40,14 +46,6 @@ const insertLine = (cart, line, index = cart.lines.length) => {
   } else {
     cart.lines.splice(index, 0, line);
   }
-};
-
-/** Percentages never stack: a percentage on the bill replaces each line's. */
-const applyPercentDiscount = (cart, discountBasisPoints) => {
-  cart.discountBasisPoints = discountBasisPoints;
-  cart.lines.forEach(line => {
-    line.discountBasisPoints = discountBasisPoints;
-  });
 };
 
 /** Puts the open cart on hold if it has lines, and opens `nextCart`. */
@@ -91,21 +89,11 @@ const cartsSlice = createSlice({
         cart.lines = cart.lines.filter(other => other.quantity > 0);
       })
     ),
-    setCartCustomer: forOpenCart((cart, { customer }) => {
-      const discountBasisPoints = customer?.defaultDiscountBasisPoints ?? 0;
-      if (discountBasisPoints > 0 || cart.isCustomerDiscount) {
-        applyPercentDiscount(cart, discountBasisPoints);
-      }
-      cart.isCustomerDiscount = discountBasisPoints > 0;
-      cart.customerId = customer?.id ?? null;
-      cart.customerName = customer?.name ?? null;
+    setCartCustomer: forStore((carts, { customer }) => {
+      carts.open = applyCustomer(carts.open, customer);
     }),
-    setBillDiscount: forOpenCart((cart, { discountBasisPoints, billDiscountPaise }) => {
-      if (discountBasisPoints !== cart.discountBasisPoints) {
-        applyPercentDiscount(cart, discountBasisPoints);
-        cart.isCustomerDiscount = false;
-      }
-      cart.billDiscountPaise = billDiscountPaise;
+    setBillDiscount: forStore((carts, discount) => {
+      carts.open = applyBillDiscount(carts.open, discount);
     }),
     setCartPrescription: forOpenCart((cart, { prescription }) => {
       cart.prescription = prescription;

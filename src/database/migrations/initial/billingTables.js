@@ -36,6 +36,7 @@ export const BILLING_STATEMENTS = [
   )`,
   'CREATE INDEX billsByTime ON bills (createdAt)',
   'CREATE INDEX billsByNumber ON bills (number)',
+  'CREATE INDEX billsByNumberSuffix ON bills (substr(number, -3), createdAt)',
   'CREATE INDEX billsByCustomer ON bills (customerId, createdAt) WHERE customerId IS NOT NULL',
   'CREATE INDEX billsByCancellation ON bills (cancelledAt) WHERE cancelledAt IS NOT NULL',
   'CREATE INDEX billsWithExcessRefund ON bills (createdAt) WHERE excessRefundPaise > 0',

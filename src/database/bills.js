@@ -1,0 +1,44 @@
+import { createDateCondition, createSearchCondition } from './billSearch';
+
+/** Returns a bill with its `lines` and the names of its authors, or null. */
+export const getBill = async (database, { billId }) => {
+  const bill = await database.get(
+    `SELECT bills.*,
+       (SELECT name FROM members WHERE id = createdBy) AS createdByName,
+       (SELECT name FROM members WHERE id = cancelledBy) AS cancelledByName
+     FROM bills WHERE id = ?`,
+    [billId]
+  );
+  if (!bill) {
+    return null;
+  }
+  const lines = await database.all(
+    'SELECT * FROM billLines WHERE billId = ? ORDER BY position, id',
+    [billId]
+  );
+  return { ...bill, lines };
+};
+
+export const isBillSaved = async (database, { billId }) =>
+  Boolean(await database.get('SELECT 1 FROM bills WHERE id = ?', [billId]));
+
+/**
+ * Returns one page of bills, newest first. `today` supplies the year of a `query` such as `11 Jan`.
+ */
+export const listBills = (
+  database,
+  { query = '', today = '', customerId, startDate, endDate, limit, offset = 0 }
+) => {
+  const conditions = [
+    query.trim() && createSearchCondition(query.trim(), today.slice(0, 4)),
+    customerId && { sql: 'customerId = ?', parameters: [customerId] },
+    (startDate || endDate) && createDateCondition(startDate, endDate),
+  ].filter(Boolean);
+  const whereClause = conditions.map(condition => condition.sql).join(' AND ') || 'TRUE';
+  return database.all(
+    `SELECT id, number, createdAt, businessDate, customerId, totalPaise, paidPaise, mode, status,
+       json_extract(buyer, '$.name') AS buyerName
+     FROM bills WHERE ${whereClause} ORDER BY createdAt DESC, rowid DESC LIMIT ? OFFSET ?`,
+    [...conditions.flatMap(condition => condition.parameters), limit, offset]
+  );
+};

@@ -1,0 +1,10 @@
+import { RouteName } from '../../navigation/routeNames';
+import { InvoiceSettingsScreen } from './InvoiceSettingsScreen';
+import { PrinterSettingsScreen } from './PrinterSettingsScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+export const SETTINGS_SCREENS = {
+  [RouteName.SETTINGS]: SettingsScreen,
+  [RouteName.INVOICE_SETTINGS]: InvoiceSettingsScreen,
+  [RouteName.PRINTER_SETTINGS]: PrinterSettingsScreen,
+};

@@ -7,7 +7,10 @@ const PRAGMAS = [
   'PRAGMA journal_mode = WAL',
   // FULL syncs the log at every commit, so a saved bill survives a dead battery.
   'PRAGMA synchronous = FULL',
+  // On iOS, only a full fsync reaches the flash storage.
+  'PRAGMA fullfsync = ON',
   'PRAGMA cache_size = -16000',
+  // Android gives SQLite no temporary directory.
   'PRAGMA temp_store = MEMORY',
 ];
 

@@ -67,9 +67,9 @@ export const startSyncScheduler = ({ database, syncClient, onStatus }) => {
   const reportQueue = async () => {
     const { pendingCount, ...counts } = await countUnacknowledgedChanges(database);
     reportStatus(counts);
-    const hasNewChanges = isRunning ? pendingCount > previousPendingCount : pendingCount > 0;
+    const hasNewChanges = pendingCount > previousPendingCount;
     previousPendingCount = pendingCount;
-    if (hasNewChanges && !isStopped && (failureCount === 0 || !isRunning)) {
+    if (hasNewChanges) {
       requestSync();
     }
   };

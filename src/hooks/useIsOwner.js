@@ -1,0 +1,3 @@
+import { useStoreContext } from './useStoreContext';
+
+export const useIsOwner = () => useStoreContext().user.role === 'owner';

@@ -1,0 +1,13 @@
+import { combineReducers } from '@reduxjs/toolkit';
+
+import { cartsReducer } from './carts';
+import { sessionReducer } from './session';
+import { settingsReducer } from './settings';
+import { syncStatusReducer } from './syncStatus';
+
+export const rootReducer = combineReducers({
+  carts: cartsReducer,
+  session: sessionReducer,
+  settings: settingsReducer,
+  syncStatus: syncStatusReducer,
+});

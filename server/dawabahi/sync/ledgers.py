@@ -1,0 +1,106 @@
+"""The append-only ledgers, and the balances that are their sums."""
+
+from collections import defaultdict
+from collections.abc import Mapping
+from dataclasses import dataclass
+from uuid import UUID, uuid4
+
+from sqlalchemy import Table, func, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
+
+from dawabahi.core.clock import get_current_instant
+from dawabahi.core.models import JsonObject
+from dawabahi.customers.models import Customer, DuesEntry
+from dawabahi.stock.models import Batch, StockMovement
+from dawabahi.sync.writer import StoreWriter, match_any
+
+# The author of a correction to a document that has no ledger row of its own.
+SERVER_AUTHOR_ID = UUID(int=0)
+
+# For each source document, the net delta that it must have on each account.
+ExpectedDeltas = Mapping[UUID, Mapping[UUID, int]]
+
+
+@dataclass(frozen=True)
+class Ledger:
+    table: Table
+    account_column: str
+    delta_column: str
+    account_table: Table
+    balance_column: str
+
+    def append_entries(self, writer: StoreWriter, entries: list[JsonObject]) -> None:
+        """Insert the entries whose id is new and add their deltas to the balances.
+
+        Every account named is written, so that the sender downloads its true balance.
+        """
+        inserted_ids = writer.insert_rows(self.table, entries)
+        deltas: dict[UUID, int] = defaultdict(int)
+        for entry in entries:
+            entry_id = str(entry["id"])
+            is_inserted = entry_id in inserted_ids
+            inserted_ids.discard(entry_id)
+            deltas[entry[self.account_column]] += entry[self.delta_column] if is_inserted else 0
+        increments = ({"id": key, self.balance_column: delta} for key, delta in deltas.items())
+        writer.update_rows(self.account_table, increments, is_increment=True)
+
+    def create_correction(
+        self, source_id: UUID, account_id: UUID, delta: int, created_at: int, created_by: UUID
+    ) -> JsonObject:
+        return {
+            "id": uuid4(),
+            "kind": "correction",
+            "source_id": source_id,
+            self.account_column: account_id,
+            self.delta_column: delta,
+            "created_at": created_at,
+            "created_by": created_by,
+        }
+
+    def settle_sources(self, writer: StoreWriter, expected_deltas: ExpectedDeltas) -> None:
+        """Append the corrections that bring each source's entries to `expected_deltas`."""
+        columns = self.table.c
+        statement = (
+            select(
+                columns.source_id,
+                columns[self.account_column],
+                func.sum(columns[self.delta_column]),
+                func.max(columns.created_at),
+                array_agg(aggregate_order_by(columns.created_by, columns.created_at.desc()))[1],
+            )
+            .where(columns.store_id == writer.store_id)
+            .where(match_any(columns.source_id, expected_deltas))
+            .group_by(columns.source_id, columns[self.account_column])
+        )
+        # A correction takes the time and author of the latest entry that it corrects.
+        recorded = {
+            (source_id, account_id): (int(delta), created_at, created_by)
+            for source_id, account_id, delta, created_at, created_by in writer.connection.execute(
+                statement
+            )
+        }
+        for source_id, deltas in expected_deltas.items():
+            for account_id in deltas:
+                recorded.setdefault(
+                    (source_id, account_id), (0, get_current_instant(), SERVER_AUTHOR_ID)
+                )
+
+        corrections = []
+        for (source_id, account_id), (delta, created_at, created_by) in recorded.items():
+            difference = expected_deltas[source_id].get(account_id, 0) - delta
+            if difference != 0:
+                corrections.append(
+                    self.create_correction(
+                        source_id, account_id, difference, created_at, created_by
+                    )
+                )
+        self.append_entries(writer, corrections)
+
+
+STOCK_LEDGER = Ledger(
+    StockMovement.__table__, "batch_id", "quantity_delta", Batch.__table__, "quantity"
+)
+DUES_LEDGER = Ledger(
+    DuesEntry.__table__, "customer_id", "amount_paise", Customer.__table__, "dues_paise"
+)
+LEDGERS_BY_TABLE = {ledger.table: ledger for ledger in (STOCK_LEDGER, DUES_LEDGER)}

@@ -1,0 +1,122 @@
+"""Set-based statements on one store. A list of rows is bound as one JSON parameter."""
+
+from collections import defaultdict
+from collections.abc import Collection, Iterable, Iterator, Sequence
+from dataclasses import dataclass
+from functools import lru_cache
+from typing import Any
+from uuid import UUID
+
+from pydantic_core import to_json
+from sqlalchemy import (
+    ARRAY,
+    JSON,
+    BigInteger,
+    ColumnElement,
+    Connection,
+    Executable,
+    Table,
+    TableValuedAlias,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    cast,
+    column,
+    func,
+    literal,
+    select,
+    update,
+)
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import InstrumentedAttribute
+
+from dawabahi.core.models import JsonObject
+
+STORE_ID_PARAMETER = bindparam("target_store_id", type_=Uuid)
+SEQUENCE_PARAMETER = bindparam("new_sequence", type_=BigInteger)
+STATEMENT_CACHE_SIZE = 512
+
+
+def match_any(
+    id_column: ColumnElement[Any] | InstrumentedAttribute[Any], ids: Collection[UUID]
+) -> ColumnElement[bool]:
+    """Like `IN`, with one array parameter whatever the number of ids."""
+    return id_column == any_(literal(list(ids), ARRAY(Uuid)))
+
+
+def _select_json_rows(table: Table, column_names: Iterable[str]) -> TableValuedAlias:
+    columns = [column(name, table.c[name].type) for name in column_names]
+    json_rows = func.json_to_recordset(cast(bindparam("json_rows", type_=Text), JSON))
+    return json_rows.table_valued(*columns).render_derived(with_types=True)
+
+
+@lru_cache(STATEMENT_CACHE_SIZE)
+def _build_insert(table: Table, column_names: tuple[str, ...]) -> Executable:
+    rows = _select_json_rows(table, column_names)
+    return (
+        insert(table)
+        .from_select(
+            ["store_id", "sequence", *column_names],
+            select(STORE_ID_PARAMETER, SEQUENCE_PARAMETER, *rows.c),
+        )
+        .on_conflict_do_nothing()
+        .returning(cast(table.c.id, Text))
+    )
+
+
+@lru_cache(STATEMENT_CACHE_SIZE)
+def _build_update(table: Table, column_names: tuple[str, ...], is_increment: bool) -> Executable:
+    rows = _select_json_rows(table, column_names)
+    values = {
+        name: table.c[name] + rows.c[name] if is_increment else rows.c[name]
+        for name in column_names
+        if name != "id"
+    }
+    return (
+        update(table)
+        .where(table.c.store_id == STORE_ID_PARAMETER, table.c.id == rows.c.id)
+        .values(sequence=SEQUENCE_PARAMETER, **values)
+    )
+
+
+def _group_by_columns(
+    rows: Iterable[JsonObject],
+) -> Iterator[tuple[tuple[str, ...], list[JsonObject]]]:
+    """Group rows that set the same columns, so that an absent column keeps its value or default."""
+    groups: dict[tuple[str, ...], list[JsonObject]] = defaultdict(list)
+    for row in rows:
+        groups[tuple(row)].append(row)
+    yield from groups.items()
+
+
+@dataclass(frozen=True)
+class StoreWriter:
+    """Writes rows of the locked store `store_id`, and marks each with `sequence`."""
+
+    connection: Connection
+    store_id: UUID
+    sequence: int
+
+    def _bind_rows(self, rows: Sequence[JsonObject]) -> JsonObject:
+        return {
+            "target_store_id": self.store_id,
+            "new_sequence": self.sequence,
+            "json_rows": to_json(rows).decode(),
+        }
+
+    def insert_rows(self, table: Table, rows: Iterable[JsonObject]) -> set[str]:
+        """Insert the rows whose id is new, and return those ids as text."""
+        inserted_ids: set[str] = set()
+        for column_names, group in _group_by_columns(rows):
+            statement = _build_insert(table, column_names)
+            inserted_ids.update(self.connection.scalars(statement, self._bind_rows(group)))
+        return inserted_ids
+
+    def update_rows(
+        self, table: Table, rows: Iterable[JsonObject], *, is_increment: bool = False
+    ) -> None:
+        """Set, or add to, each row's columns. A row with only an id is downloaded again."""
+        for column_names, group in _group_by_columns(rows):
+            statement = _build_update(table, column_names, is_increment)
+            self.connection.execute(statement, self._bind_rows(group))

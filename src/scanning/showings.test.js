@@ -1,0 +1,14 @@
+import { createShowingFilter, SHOWING_TIMEOUT_MS } from './showings';
+
+test('a code that stays in view passes once', () => {
+  const filterNewCodes = createShowingFilter();
+  expect([0, 1000, 2000, 3000].flatMap(now => filterNewCodes(['A'], now))).toEqual(['A']);
+});
+
+test('a code passes again after it has left the view', () => {
+  const filterNewCodes = createShowingFilter();
+  expect([0, SHOWING_TIMEOUT_MS + 1].flatMap(now => filterNewCodes(['A'], now))).toEqual([
+    'A',
+    'A',
+  ]);
+});

@@ -1,4 +1,7 @@
+import { seedBilling } from './billing';
+import { seedDoctors } from './doctors';
+import { seedSettings } from './settings';
 import { seedStock } from './stock';
 
 /** The seeders of the demo pharmacy. Each may use the records of those before it. */
-export const SEEDERS = [seedStock];
+export const SEEDERS = [seedSettings, seedDoctors, seedStock, seedBilling];

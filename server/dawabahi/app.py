@@ -19,6 +19,7 @@ from dawabahi.operations import health
 from dawabahi.operations.error_handlers import render_http_error, render_validation_error
 from dawabahi.operations.logs import RequestLogMiddleware, configure_logging
 from dawabahi.stores import routes as store_routes
+from dawabahi.sync import routes as sync_routes
 
 MAX_REQUEST_BYTES = 8 * 1024 * 1024
 MIN_COMPRESSED_BYTES = 2048
@@ -32,6 +33,7 @@ ROUTERS = [
     store_routes.router,
     file_routes.router,
     live_routes.router,
+    sync_routes.router,
 ]
 
 

@@ -1,5 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
-import { PERSIST, REHYDRATE, persistReducer, persistStore } from 'redux-persist';
+import { FLUSH, PERSIST, REHYDRATE, persistReducer, persistStore } from 'redux-persist';
 
 import { rootReducer } from './rootReducer';
 
@@ -18,7 +18,7 @@ export const createReduxStore = storage => {
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         immutableCheck: false,
-        serializableCheck: { ignoredActions: [PERSIST, REHYDRATE], ignoreState: true },
+        serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE], ignoreState: true },
       }),
   });
   return { reduxStore, persistor: persistStore(reduxStore) };

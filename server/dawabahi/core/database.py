@@ -1,4 +1,5 @@
-from collections.abc import Iterator
+import asyncio
+from collections.abc import AsyncIterator, Iterator
 from functools import cache
 from typing import Annotated
 
@@ -9,6 +10,8 @@ from sqlalchemy.orm import Session
 from dawabahi.core.config import get_settings
 
 POOL_SIZE = 20
+
+_connection_slots = asyncio.Semaphore(POOL_SIZE)
 
 
 def create_database_engine(database_url: str) -> Engine:
@@ -25,7 +28,19 @@ def get_engine() -> Engine:
     return create_database_engine(get_settings().database_url)
 
 
-def open_session() -> Iterator[Session]:
+async def reserve_connection() -> AsyncIterator[None]:
+    """Wait for a pooled connection without holding a thread.
+
+    A request keeps its connection between thread pool calls. If every thread waited for a
+    connection, the requests that hold one could never continue.
+    """
+    async with _connection_slots:
+        yield
+
+
+def open_session(
+    _slot: Annotated[None, Depends(reserve_connection, scope="function")],
+) -> Iterator[Session]:
     """Yield the request's session. It commits on success and rolls back on an exception."""
     with Session(get_engine(), expire_on_commit=False) as session:
         yield session

@@ -6,7 +6,6 @@ from dataclasses import dataclass
 from uuid import UUID, uuid4
 
 from sqlalchemy import Table, func, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
 
 from dawabahi.core.clock import get_current_instant
 from dawabahi.core.models import JsonObject
@@ -66,7 +65,7 @@ class Ledger:
                 columns[self.account_column],
                 func.sum(columns[self.delta_column]),
                 func.max(columns.created_at),
-                array_agg(aggregate_order_by(columns.created_by, columns.created_at.desc()))[1],
+                func.array_agg(columns.created_by).aggregate_order_by(columns.created_at.desc())[1],
             )
             .where(columns.store_id == writer.store_id)
             .where(match_any(columns.source_id, expected_deltas))

@@ -2,8 +2,8 @@
 export const RouteName = {
   // Before a store is open
   SIGN_IN: 'SignIn',
-  SIGN_UP: 'SignUp',
-  RESET_PASSWORD: 'ResetPassword',
+  SIGN_UP: 'SignUp', // login?
+  RESET_PASSWORD: 'ResetPassword', // login?
   CREATE_STORE: 'CreateStore',
   JOIN_STORE: 'JoinStore',
 

@@ -47,12 +47,22 @@ const sessionSlice = createSlice({
       activateStore(state, addedStore.id);
     },
     storeSelected: (state, { payload: storeId }) => activateStore(state, storeId),
+    storeFileRemoved: (state, { payload: storeId }) => {
+      state.localStoreIds = state.localStoreIds.filter(id => id !== storeId);
+    },
   },
 });
 
 export const sessionReducer = sessionSlice.reducer;
-export const { signedIn, accountRefreshed, signedOut, sessionExpired, storeAdded, storeSelected } =
-  sessionSlice.actions;
+export const {
+  signedIn,
+  accountRefreshed,
+  signedOut,
+  sessionExpired,
+  storeAdded,
+  storeSelected,
+  storeFileRemoved,
+} = sessionSlice.actions;
 
 export const selectSession = state => state.session;
 export const selectUser = state => state.session.user;

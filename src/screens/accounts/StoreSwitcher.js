@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { useStoreProfile } from '../../hooks/useStoreProfile';
+import { selectStores } from '../../slices/session';
+import { sizes, spacing } from '../../theme';
+import { AppIcon, AppText, BottomSheet, Touchable } from '../../widgets';
+
+import { StoreList } from './stores/StoreList';
+
+/** The open store's name, as a header title. With several stores it opens the list of them. */
+export const StoreSwitcher = () => {
+  const { t } = useTranslation('accounts');
+  const { name } = useStoreProfile();
+  const stores = useSelector(selectStores);
+  const [isOpen, setIsOpen] = useState(false);
+
+  const title = (
+    <AppText variant="title" role="heading" numberOfLines={1} style={styles.title}>
+      {name}
+    </AppText>
+  );
+  if (stores.length < 2) {
+    return title;
+  }
+  return (
+    <>
+      <Touchable
+        label={t('stores.switch', { storeName: name })}
+        onPress={() => setIsOpen(true)}
+        style={styles.button}
+      >
+        {title}
+        <AppIcon name="chevron-down" />
+      </Touchable>
+      {isOpen && (
+        <BottomSheet title={t('stores.title')} onClose={() => setIsOpen(false)}>
+          <StoreList onPressRow={() => setIsOpen(false)} />
+        </BottomSheet>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+  },
+  title: { flexShrink: 1 },
+});

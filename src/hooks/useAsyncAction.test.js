@@ -18,7 +18,7 @@ test('ignores a second call before the next render', async () => {
 });
 
 test('runs again after a failure', async () => {
-  const action = jest.fn().mockRejectedValue(new Error('Disk full'));
+  const action = jest.fn().mockRejectedValue(new RuleError('common:errors.invalid'));
   const run = renderAction(action);
   await act(() => run());
   await act(() => run());

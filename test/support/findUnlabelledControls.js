@@ -11,7 +11,7 @@ const isPressable = ({ props }) => Boolean(props.onClick ?? props.onPress);
 const isInput = ({ type }) => type === 'TextInput' || type === 'RCTSwitch';
 
 const getText = element =>
-  typeof element === 'string' ? element : element.children.map(getText).join(' ');
+  typeof element === 'string' ? element : element.children.map(getText).join('');
 
 /**
  * Returns a description of each pressable under `root` that lacks a role or a label, and of each

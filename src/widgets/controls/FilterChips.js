@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { formatCount } from '../../localization';
@@ -28,22 +28,24 @@ const FilterChip = ({ option: { label, count, icon }, isSelected, ...props }) =>
 /** A single choice among chips. The row scrolls to the screen's edges unless `isWrapping`. */
 export const FilterChips = ({ options, value, onChange, isWrapping, style }) => {
   const scrollRef = useRef(null);
-  const revealChip = ({ nativeEvent: { layout } }) =>
-    scrollRef.current?.scrollTo({ x: Math.max(layout.x - SELECTED_CHIP_OFFSET, 0) });
+  const [offsetByValue, setOffsetByValue] = useState({});
 
-  const chips = options.map(option => {
-    const isSelected = option.value === value;
-    return (
-      <FilterChip
-        // A chip remounts when it becomes selected, so that `onLayout` fires.
-        key={`${option.value}:${isSelected}`}
-        option={option}
-        isSelected={isSelected}
-        onPress={() => onChange(option.value)}
-        onLayout={isSelected ? revealChip : undefined}
-      />
-    );
-  });
+  const selectedOffset = offsetByValue[value] ?? 0;
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: Math.max(selectedOffset - SELECTED_CHIP_OFFSET, 0) });
+  }, [selectedOffset]);
+
+  const chips = options.map(option => (
+    <FilterChip
+      key={String(option.value)}
+      option={option}
+      isSelected={option.value === value}
+      onPress={() => onChange(option.value)}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setOffsetByValue(offsets => ({ ...offsets, [option.value]: layout.x }))
+      }
+    />
+  ));
 
   return isWrapping ? (
     <View style={[styles.wrappingRow, style]}>{chips}</View>

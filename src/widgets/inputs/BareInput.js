@@ -22,8 +22,5 @@ const styles = StyleSheet.create({
     fontFamily: textVariants.body.fontFamily,
     fontSize: textVariants.body.fontSize,
     includeFontPadding: false,
-    // The surrounding frame shows focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

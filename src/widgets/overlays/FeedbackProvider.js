@@ -2,6 +2,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { RuleError } from '../../domain/errors';
 import { getErrorMessage } from '../../localization';
 import { FeedbackActionsContext, FeedbackStateContext } from './feedbackContexts';
 import { FeedbackLayer, FeedbackOutlet } from './FeedbackOutlet';
@@ -27,7 +28,13 @@ export const FeedbackProvider = ({ children }) => {
     };
     return {
       showToast,
-      showError: error => showToast(getErrorMessage(error), { tone: 'danger' }),
+      showError: error => {
+        // The message for an unexpected error omits its cause, so the device log keeps it.
+        if (!(error instanceof RuleError) && !error?.isAxiosError) {
+          console.warn(error);
+        }
+        showToast(getErrorMessage(error), { tone: 'danger' });
+      },
       confirm: options =>
         new Promise(resolve => {
           // A confirmation that is replaced counts as declined.
@@ -56,7 +63,7 @@ export const FeedbackProvider = ({ children }) => {
   }, [toast]);
 
   const state = useMemo(() => ({ toast, confirmation, outlets }), [toast, confirmation, outlets]);
-  const isCovered = confirmation !== null;
+  const isCovered = confirmation && !outlets.some(({ layer }) => layer === FeedbackLayer.SHEET);
 
   return (
     <FeedbackActionsContext value={actions}>

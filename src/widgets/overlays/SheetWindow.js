@@ -35,6 +35,7 @@ export const SheetWindow = ({ label, isTall, onRequestClose, style, children }) 
       onRequestClose={() => (confirmation ? confirmation.onAnswer(false) : onRequestClose())}
     >
       <KeyboardAvoidingView
+        importantForAccessibility={confirmation ? 'no-hide-descendants' : 'auto'}
         behavior="padding"
         keyboardVerticalOffset={isTablet ? 0 : -insets.bottom}
         style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}

@@ -9,7 +9,10 @@ const RemoveButton = ({ onUndo }) => {
   return <Button label="Remove" onPress={() => showToast('Removed', { onUndo })} />;
 };
 
-const pressButton = name => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const pressButton = name =>
+  act(async () => {
+    fireEvent.press(screen.getByRole('button', { name }));
+  });
 const getSheet = () => screen.UNSAFE_getByType(Modal);
 const pressAndroidBack = () =>
   act(async () => {

@@ -45,6 +45,6 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
   },
   icon: { marginBottom: spacing.xs, borderRadius: radius.pill },
-  message: { maxWidth: 340 },
+  message: { maxWidth: 310 },
   actions: { gap: spacing.sm, minWidth: 180, maxWidth: '100%', marginTop: spacing.md },
 });

@@ -65,3 +65,9 @@ export const findMedicinesByName = (database, name) =>
     WHERE isArchived IN (0, 1) AND searchName = ? ORDER BY isArchived`,
     [normalizeSearchText(name)]
   );
+
+/** Returns the suppliers that a medicine or a batch can name, archived ones last. */
+export const listSupplierChoices = database =>
+  database.all(
+    'SELECT id, name, archivedAt FROM suppliers ORDER BY archivedAt IS NOT NULL, name COLLATE NOCASE'
+  );

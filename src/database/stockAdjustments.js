@@ -142,7 +142,7 @@ export const updateBatch = (context, { batchId, batchNo, expiry, mrpPaise, purch
     const batch = await readBatch(write, batchId);
     assertValidExpiry(expiry, await readMedicine(write, batch.medicineId));
     const fields = {
-      batchNo: batchNo && normalizeBatchNo(batchNo),
+      batchNo: batchNo === undefined ? undefined : normalizeBatchNo(batchNo ?? ''),
       expiry,
       mrpPaise,
       purchaseRatePaise,

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { formatDateTime, formatQuantity, joinDetails } from '../../../localization';
+import { RouteName } from '../../../navigation/routeNames';
+import { AppText, IconTile, ListRow } from '../../../widgets';
+
+const ICONS_BY_KIND = {
+  entry: 'package-variant-closed-plus',
+  purchase: 'truck-outline',
+  sale: 'receipt-text-outline',
+  cancellation: 'close-circle-outline',
+  return: 'keyboard-return',
+  supplier_return: 'truck-delivery-outline',
+  count: 'counter',
+  write_off: 'trash-can-outline',
+  repack: 'swap-horizontal',
+  correction: 'sync',
+};
+
+const formatDelta = (quantityDelta, units) =>
+  quantityDelta === 0
+    ? '0'
+    : `${quantityDelta > 0 ? '+' : '−'}${formatQuantity(Math.abs(quantityDelta), units)}`;
+
+/** One change to a batch's stock. A press opens its bill or purchase. */
+export const MovementRow = ({ movement, units }) => {
+  const { t } = useTranslation('inventory');
+  const navigation = useNavigation();
+  const { billId, purchaseId, quantityDelta } = movement;
+  const kind = movement.kind in ICONS_BY_KIND ? movement.kind : 'correction';
+  const source = joinDetails(movement.documentNumber, movement.buyerName, movement.reason);
+
+  const openDocument = () =>
+    billId
+      ? navigation.navigate(RouteName.INVOICE, { billId })
+      : navigation.navigate(RouteName.PURCHASE_EDITOR, { purchaseId });
+
+  return (
+    <ListRow
+      leading={
+        <IconTile icon={ICONS_BY_KIND[kind]} tone={quantityDelta > 0 ? 'success' : 'neutral'} />
+      }
+      title={t(`movements.${kind}`)}
+      subtitle={source}
+      value={formatDelta(quantityDelta, units)}
+      onPress={billId || purchaseId ? openDocument : undefined}
+    >
+      <AppText variant="small" color="secondaryText">
+        {joinDetails(formatDateTime(movement.createdAt), movement.createdByName)}
+      </AppText>
+    </ListRow>
+  );
+};

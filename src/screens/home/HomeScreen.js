@@ -11,6 +11,7 @@ import { useToday } from '../../hooks/useToday';
 import { RouteName } from '../../navigation/routeNames';
 import { spacing } from '../../theme';
 import { Button, FieldRow, QueryView, Screen, ScrollBody, Stack } from '../../widgets';
+import { StoreSwitcher } from '../accounts/StoreSwitcher';
 import { FirstStockCard } from './FirstStockCard';
 import { RecentBills } from './RecentBills';
 import { SalesCard } from './SalesCard';
@@ -55,7 +56,7 @@ const CounterActions = ({ navigation }) => {
 
 /** Today's sales, the counter's actions, stock alerts and the latest bills. */
 export const HomeScreen = ({ navigation }) => {
-  const { name, expiryAlertDays } = useStoreProfile();
+  const { expiryAlertDays } = useStoreProfile();
   const today = useToday();
   const isTablet = useIsTablet();
   const billCount = isTablet ? TABLET_BILL_COUNT : PHONE_BILL_COUNT;
@@ -65,7 +66,7 @@ export const HomeScreen = ({ navigation }) => {
   );
 
   return (
-    <Screen title={name}>
+    <Screen titleContent={<StoreSwitcher />}>
       <QueryView query={query}>
         {({ dailySales, alerts, recentBills, hasMedicines }) => (
           <ScrollBody isWide={isTablet} contentContainerStyle={isTablet && styles.columns}>

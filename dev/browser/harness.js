@@ -2,13 +2,12 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { saveSession } from '../headless/storedSession';
-import { HOST } from '../server/environment';
-import { findFreePort, waitForUrl } from '../server/processes';
 import { createTemporaryServer } from '../server/temporaryServer';
 import { createMemoryStorage, createStorageServices } from '../standIns/storage';
+import { startBundleServer } from './bundleServer';
 import { launchChromium } from './chromium';
 import { openBrowserDevice } from './device';
-import { buildPreview, startBundledPreview } from './previewServer';
+import { buildPreview } from './previewServer';
 
 /**
  * Starts a temporary server, a bundled preview and Chromium. `addCleanup` receives a callback for
@@ -23,12 +22,8 @@ export const startBrowserHarness = async addCleanup => {
   addCleanup(server.dispose);
   await server.initialize();
 
-  const port = await findFreePort();
-  const previewUrl = `http://${HOST}:${port}`;
-  const preview = startBundledPreview({ port, apiUrl: server.url, outputDirectory });
-  addCleanup(preview.stop);
-  await waitForUrl(previewUrl, preview);
-
+  const preview = await startBundleServer(outputDirectory, server.url);
+  addCleanup(preview.close);
   const browser = await launchChromium();
   addCleanup(() => browser.close());
 
@@ -39,7 +34,7 @@ export const startBrowserHarness = async addCleanup => {
       await saveSession(server.url, account, createStorageServices(storage));
     }
     const storageEntries = storage.listEntries();
-    return openBrowserDevice(browser, previewUrl, { ...options, storageEntries });
+    return openBrowserDevice(browser, preview.url, { ...options, storageEntries });
   };
 
   return { server, openDevice };

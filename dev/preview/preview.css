@@ -11,11 +11,12 @@ body,
 }
 
 /* A phone draws no focus ring around a text field. */
-#root :is(input, textarea) {
+input,
+textarea {
   outline: none;
 }
 
-#root iframe {
+iframe {
   flex: 1;
   width: 100%;
   border: 0;

@@ -10,6 +10,7 @@ import { loadScenes } from './loadScenes';
 import { createSceneStarter } from './sceneStarter';
 
 const MAX_ERROR_LENGTH = 700;
+const MAX_LOG_LENGTH = 2500;
 
 const parseOptions = () => {
   const { values, positionals } = parseArgs({
@@ -50,7 +51,8 @@ const writeScreenshots = async addCleanup => {
   const outputDirectory = path.join(PROJECT_DIRECTORY, 'build/screenshots', size);
   fs.mkdirSync(outputDirectory, { recursive: true });
 
-  const startScene = createSceneStarter(await startBrowserHarness(addCleanup), size);
+  const harness = await startBrowserHarness(addCleanup);
+  const startScene = createSceneStarter(harness, size);
   let failureCount = 0;
   for (const scene of scenes) {
     const errors = await runScene(scene, startScene, { outputDirectory, language }).catch(error => [
@@ -61,6 +63,9 @@ const writeScreenshots = async addCleanup => {
     failureCount += Number(errors.length > 0);
   }
 
+  if (failureCount > 0 && harness.server.getOutput()) {
+    console.log(`End of the server's log:\n${harness.server.getOutput().slice(-MAX_LOG_LENGTH)}`);
+  }
   console.log(`${scenes.length} scenes, ${failureCount} failed. Pictures: ${outputDirectory}`);
   return failureCount === 0 ? 0 : 1;
 };

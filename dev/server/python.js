@@ -29,4 +29,6 @@ export const dropDatabase = env => runPython([MANAGE_SERVICES_PATH, 'drop-databa
 export const getUvicornArguments = port => [
   ...['-m', 'uvicorn', 'dawabahi.main:app'],
   ...['--host', HOST, '--port', String(port), '--log-level', 'warning'],
+  // A seeder blocks Node's event loop, which then misses that an idle connection was closed.
+  ...['--timeout-keep-alive', '600'],
 ];

@@ -64,3 +64,11 @@ test('leaves out a cancelled bill and its returns', async () => {
   await cancelBill(context, { billId, reason: 'Wrong item' });
   expect((await listDays()).at(-1)).toEqual({ date: TODAY, salesPaise: 0, billCount: 0 });
 });
+
+test('scans neither bills nor returns', async () => {
+  const querySpy = jest.spyOn(context.database, 'all');
+  await listDays();
+  const [sql, parameters] = querySpy.mock.lastCall;
+  const plan = await context.database.all(`EXPLAIN QUERY PLAN ${sql}`, parameters);
+  expect(plan.filter(step => /^SCAN (bills|saleReturns)/.test(step.detail))).toEqual([]);
+});

@@ -14,7 +14,7 @@ const DEVANAGARI_ZERO = 0x0966;
 const normalizeDigits = text =>
   text.replace(/[०-९]/g, digit => digit.charCodeAt(0) - DEVANAGARI_ZERO).trim();
 
-const parseNumber = (text, pattern, precision) => {
+const parseScaledInteger = (text, pattern, precision) => {
   const number = normalizeDigits(text);
   if (number === '') {
     return null;
@@ -24,12 +24,13 @@ const parseNumber = (text, pattern, precision) => {
 
 /** Returns integer paise. */
 export const parseMoneyInput = text =>
-  parseNumber(text.replace(/^\s*(?:₹|rs\.?)/i, ''), DECIMAL_PATTERN, 2);
+  parseScaledInteger(text.replace(/^\s*(?:₹|rs\.?)/i, ''), DECIMAL_PATTERN, 2);
 
 /** Returns integer basis points. */
-export const parsePercentInput = text => parseNumber(text.replace(/%\s*$/, ''), DECIMAL_PATTERN, 2);
+export const parsePercentInput = text =>
+  parseScaledInteger(text.replace(/%\s*$/, ''), DECIMAL_PATTERN, 2);
 
-export const parseIntegerInput = text => parseNumber(text, INTEGER_PATTERN, 0);
+export const parseIntegerInput = text => parseScaledInteger(text, INTEGER_PATTERN, 0);
 
 /** Returns the last date of the month `MM/YY` or `MM/20YY`. */
 export const parseExpiryInput = text => {

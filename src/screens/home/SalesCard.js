@@ -6,7 +6,7 @@ import { colors, radius, spacing } from '../../theme';
 import { AppText } from '../../widgets';
 
 const CHART_HEIGHT = 62;
-const MIN_BAR_HEIGHT = 3;
+const EMPTY_BAR_HEIGHT = 3;
 
 // A longer amount, such as ₹12,34,567, does not fit beside the chart in the large type.
 const MAX_LARGE_AMOUNT_LENGTH = 7;
@@ -25,7 +25,7 @@ const WeekChart = ({ dailySales }) => {
           style={[
             styles.bar,
             index === dailySales.length - 1 && styles.todayBar,
-            { height: Math.max((day.salesPaise / peakPaise) * CHART_HEIGHT, MIN_BAR_HEIGHT) },
+            { height: Math.max((day.salesPaise / peakPaise) * CHART_HEIGHT, EMPTY_BAR_HEIGHT) },
           ]}
         />
       ))}

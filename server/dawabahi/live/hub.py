@@ -51,7 +51,7 @@ class LiveHub:
 
     @contextmanager
     def subscribe_queue(
-        self, queue: EventQueue, user_id: UUID, store_ids: list[UUID]
+        self, queue: EventQueue, user_id: UUID, store_ids: set[UUID]
     ) -> Iterator[None]:
         entries = [(self._queues_by_store, store_id) for store_id in store_ids]
         entries.append((self._queues_by_user, user_id))

@@ -20,6 +20,7 @@ from dawabahi.stores.members import list_user_stores
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 UNAUTHORIZED_CLOSE_CODE = 4401
+STORES_CHANGED_CLOSE_CODE = 4409
 
 router = APIRouter()
 
@@ -28,10 +29,10 @@ class AuthenticationMessage(ApiModel):
     access_token: Token
 
 
-def load_store_ids(claims: TokenClaims) -> list[UUID]:
+def load_store_ids(claims: TokenClaims) -> set[UUID]:
     with Session(get_engine()) as session:
         user = get_current_user(claims, session)
-        return [store.id for store in list_user_stores(session, user.id)]
+        return {store.id for store in list_user_stores(session, user.id)}
 
 
 async def receive_claims(socket: WebSocket) -> TokenClaims:
@@ -55,17 +56,17 @@ async def forward_store_changes(socket: WebSocket, queue: EventQueue) -> None:
 
 
 async def send_events(socket: WebSocket, claims: TokenClaims) -> None:
+    """Forward events until the user's stores change. The app then reloads them and reconnects."""
     hub: LiveHub = socket.state.live_hub
     queue = EventQueue()
     store_ids = await run_in_threadpool(load_store_ids, claims)
-    is_first_subscription = True
-    while True:
-        with hub.subscribe_queue(queue, claims.user_id, store_ids):
-            if is_first_subscription:
-                await socket.send_json({"type": "ready"})
-                is_first_subscription = False
+    with hub.subscribe_queue(queue, claims.user_id, store_ids):
+        await socket.send_json({"type": "ready"})
+        # The first comparison covers an access change just before the subscription.
+        while await run_in_threadpool(load_store_ids, claims) == store_ids:
             await forward_store_changes(socket, queue)
-            store_ids = await run_in_threadpool(load_store_ids, claims)
+    await socket.close(STORES_CHANGED_CLOSE_CODE)
+    raise WebSocketDisconnect
 
 
 async def wait_for_disconnect(socket: WebSocket) -> None:

@@ -11,7 +11,7 @@ from websockets.sync.client import connect
 from dawabahi.core.database import get_engine
 from dawabahi.live.publisher import publish_store_change
 from tests.processes import find_free_port, run_api, run_redis
-from tests.support import create_invite, create_staff, sign_in
+from tests.support import create_staff, create_store, sign_in, wait_until
 
 RECEIVE_TIMEOUT_SECONDS = 20
 
@@ -62,18 +62,18 @@ def test_a_change_of_another_store_is_not_sent(api_address, owner, other_owner):
         assert receive_message(socket)["storeId"] == owner.store_id
 
 
-def test_removed_staff_get_no_more_changes_of_the_store(api_address, owner, other_owner):
-    other_owner.post("/invites/accept", json={"code": create_invite(owner)["code"]})
-    with open_socket(api_address, other_owner) as socket:
-        owner.delete(f"/stores/{owner.store_id}/members/{other_owner.user_id}")
-        assert receive_message(socket)["storeId"] == owner.store_id
-        publish_store_change(UUID(other_owner.store_id))
-        receive_message(socket)
+def test_the_socket_of_removed_staff_closes(api_address, owner, staff):
+    with open_socket(api_address, staff) as socket:
+        owner.delete(f"/stores/{owner.store_id}/members/{staff.user_id}")
 
-        publish_store_change(UUID(owner.store_id))
-        publish_store_change(UUID(other_owner.store_id))
+        assert receive_close_code(socket) == 4409
 
-        assert receive_message(socket)["storeId"] == other_owner.store_id
+
+def test_the_socket_closes_when_its_user_adds_a_store(api_address, owner):
+    with open_socket(api_address, owner) as socket:
+        create_store(owner)
+
+        assert receive_close_code(socket) == 4409
 
 
 def test_the_socket_of_a_removed_device_closes(api_address, owner, staff):
@@ -103,7 +103,7 @@ def test_an_open_socket_holds_no_database_connection(client, owner):
         socket.send_json({"accessToken": owner.access_token})
         socket.receive_json()
 
-        assert get_engine().pool.checkedout() == 0
+        assert wait_until(lambda: get_engine().pool.checkedout() == 0)
 
 
 def test_a_change_during_a_redis_outage_is_reported_after_it(owner):

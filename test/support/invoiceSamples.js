@@ -1,16 +1,16 @@
+import fs from 'node:fs';
 import path from 'node:path';
-import { pathToFileURL } from 'node:url';
+import { STORE_LOGO } from '../../dev/demo/settings';
 import { loadFontStyles } from '../../src/printing/html/fonts';
 import { buildInvoiceModel } from '../../src/printing/invoice/invoiceModel';
 import { createSampleBill, SAMPLE_ITEMS } from '../../src/printing/invoice/sampleBill';
+import { renderTableDocument } from '../../src/printing/tableDocument';
 import { renderInvoice } from '../../src/printing/templates';
 
 const FONT_DIRECTORY = path.join(__dirname, '../../assets/fonts');
 const CREATED_AT = Date.parse('2027-01-11T18:48:00+05:30');
-const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="96" height="96" viewBox="0 0 24 24">
-  <circle cx="12" cy="12" r="12" fill="#157347"/><path d="M10 5h4v5h5v4h-5v5h-4v-5H5v-4h5z" fill="#fff"/></svg>`;
 
-export const SAMPLE_LOGO_URI = `data:image/svg+xml;base64,${btoa(LOGO_SVG)}`;
+export const SAMPLE_LOGO_URI = `data:${STORE_LOGO.mimeType};base64,${STORE_LOGO.base64}`;
 
 export const SAMPLE_STORE = {
   name: 'Nirmal Medicals',
@@ -82,8 +82,13 @@ export const createLongBill = () =>
     items: Array.from({ length: 60 }, (_, index) => ({ batchNo: `LOT${1000 + index}` })),
   });
 
+/** Embeds the font as data URLs, as on a phone. */
 export const loadSampleFontStyles = (font = 'mukta') =>
-  loadFontStyles(font, async fileName => pathToFileURL(path.join(FONT_DIRECTORY, fileName)).href);
+  loadFontStyles(
+    font,
+    async fileName =>
+      `data:font/ttf;base64,${fs.readFileSync(path.join(FONT_DIRECTORY, fileName), 'base64')}`
+  );
 
 export const renderTestInvoice = async (
   bill,
@@ -93,4 +98,34 @@ export const renderTestInvoice = async (
     templateNo,
     logoUri,
     fontStyles: await loadSampleFontStyles(font),
+  });
+
+export const SAMPLE_STATEMENT = {
+  title: 'Statement of account',
+  subtitle: '1 Oct 2026 to 11 Jan 2027',
+  details: [
+    { label: 'Customer', value: 'Asha Verma' },
+    { label: 'Phone', value: '9890054321' },
+  ],
+  columns: [
+    { key: 'date', label: 'Date' },
+    { key: 'entry', label: 'Entry' },
+    { key: 'amount', label: 'Amount', isNumeric: true },
+    { key: 'balance', label: 'Balance', isNumeric: true },
+  ],
+  rows: Array.from({ length: 45 }, (_, index) => ({
+    date: '11 Jan 2027',
+    entry: `Bill NM-A1-00${4800 + index}`,
+    amount: '20.00',
+    balance: `${20 * (index + 1)}.00`,
+  })),
+  totals: [{ label: 'Pending dues', value: '₹900', isEmphasized: true }],
+  upiAmountPaise: 90000,
+};
+
+export const renderTestTable = async table =>
+  renderTableDocument(table, {
+    store: SAMPLE_STORE,
+    logoUri: SAMPLE_LOGO_URI,
+    fontStyles: await loadSampleFontStyles(),
   });

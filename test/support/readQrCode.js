@@ -2,8 +2,15 @@ import jsQR from 'jsqr';
 
 /** Decodes `rows` of dots (true is dark) with jsQR, which shares no code with the encoder. */
 export const readQrCode = rows => {
-  const pixels = rows.flat().flatMap(isDark => (isDark ? [0, 0, 0, 255] : [255, 255, 255, 255]));
-  return jsQR(Uint8ClampedArray.from(pixels), rows[0].length, rows.length)?.data ?? null;
+  const width = rows[0].length;
+  const pixels = new Uint8ClampedArray(4 * width * rows.length).fill(255);
+  rows.forEach((row, y) =>
+    row.forEach((isDark, x) => {
+      const offset = 4 * (y * width + x);
+      pixels.fill(isDark ? 0 : 255, offset, offset + 3);
+    })
+  );
+  return jsQR(pixels, width, rows.length)?.data ?? null;
 };
 
 /** Decodes the result of `createQrPath`. */

@@ -42,7 +42,7 @@ export const classicTemplate = {
 
   styles: `
     header { padding-bottom: 0.7em; border-bottom: 2px solid; }
-    header .logo { max-height: 3.2em; }
+    header .logo { max-height: 2.6em; }
     .identity { margin: 0.5em 0; }
     .identity .row { flex-wrap: wrap; align-items: baseline; gap: 0 1em; }
     .items th { background: ${colors.shade}; }

@@ -1,0 +1,22 @@
+import { saveCustomer } from '../../src/database/customers';
+import { SAMPLE_ITEMS } from '../../src/printing/invoice/sampleBill';
+import { sellBatches } from './billing';
+import { addTestStock } from './stockFixtures';
+
+/** Stocks the three sample items and sells them to Asha Verma for ₹221. */
+export const sellSampleItems = async (context, cartFields) => {
+  const items = [];
+  for (const { quantity, discountBasisPoints, ...fields } of SAMPLE_ITEMS) {
+    const stock = await addTestStock(context, {
+      ...fields,
+      quantity: 150,
+      hsn: '3004',
+      gstRate: 5,
+      expiry: '2068-02-29',
+    });
+    items.push({ ...stock, quantity, discountBasisPoints });
+  }
+  const customerId = await saveCustomer(context, { name: 'Asha Verma' });
+  const billId = await sellBatches(context, items, { customerId, ...cartFields });
+  return { billId, customerId, items };
+};

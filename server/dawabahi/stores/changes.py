@@ -1,4 +1,4 @@
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field, StringConstraints
@@ -19,6 +19,7 @@ from dawabahi.sync.errors import ChangeError
 from dawabahi.sync.rows import UNSET, EditRow
 
 InvoicePrefix = Annotated[str, StringConstraints(pattern=r"^[A-Z1-9][A-Z0-9]{0,3}$")]
+InvoiceFont = Literal["mukta", "bitter", "hind", "poppins", "zillaSlab", "plexMono"]
 
 
 class StoreEdit(EditRow):
@@ -36,7 +37,7 @@ class StoreEdit(EditRow):
     invoice_prefix: InvoicePrefix = UNSET
     gst_scheme: GstScheme = UNSET
     template_no: Annotated[int, Field(ge=1, le=7)] = UNSET
-    font: Name = UNSET
+    font: InvoiceFont = UNSET
     footer_text: LongText | None = None
     expiry_alert_days: Annotated[int, Field(ge=1, le=730)] = UNSET
     staff_discount_limit_basis_points: BasisPoints | None = None

@@ -48,6 +48,8 @@ export const createSearchCondition = (query, currentYear) => {
     return {
       sql: 'number >= ? AND number < ?',
       parameters: [numberPrefix, numberPrefix + LAST_CHARACTER],
+      // A short prefix matches most bills, which only the index order lists without a sort.
+      order: 'number DESC',
     };
   }
   return { sql: selectCustomers('instr(lower(name), lower(?))'), parameters: [query] };

@@ -35,10 +35,11 @@ export const listBills = (
     (startDate || endDate) && createDateCondition(startDate, endDate),
   ].filter(Boolean);
   const whereClause = conditions.map(condition => condition.sql).join(' AND ') || 'TRUE';
+  const order = conditions[0]?.order ?? 'createdAt DESC, rowid DESC';
   return database.all(
     `SELECT id, number, createdAt, businessDate, customerId, totalPaise, paidPaise, mode, status,
        json_extract(buyer, '$.name') AS buyerName
-     FROM bills WHERE ${whereClause} ORDER BY createdAt DESC, rowid DESC LIMIT ? OFFSET ?`,
+     FROM bills WHERE ${whereClause} ORDER BY ${order} LIMIT ? OFFSET ?`,
     [...conditions.flatMap(condition => condition.parameters), limit, offset]
   );
 };

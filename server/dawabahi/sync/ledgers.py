@@ -1,11 +1,11 @@
 """The append-only ledgers, and the balances that are their sums."""
 
-from collections import defaultdict
+from collections import Counter
 from collections.abc import Mapping
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import Table, func, select
+from sqlalchemy import Table, select
 
 from dawabahi.core.clock import get_current_instant
 from dawabahi.core.models import JsonObject
@@ -34,7 +34,7 @@ class Ledger:
         Every account named is written, so that the sender downloads its true balance.
         """
         inserted_ids = writer.insert_rows(self.table, entries)
-        deltas: dict[UUID, int] = defaultdict(int)
+        deltas = Counter[UUID]()
         for entry in entries:
             entry_id = str(entry["id"])
             is_inserted = entry_id in inserted_ids
@@ -58,41 +58,31 @@ class Ledger:
 
     def settle_sources(self, writer: StoreWriter, expected_deltas: ExpectedDeltas) -> None:
         """Append the corrections that bring each source's entries to `expected_deltas`."""
+        differences = Counter[tuple[UUID, UUID]]()
+        for source_id, deltas in expected_deltas.items():
+            for account_id, delta in deltas.items():
+                differences[source_id, account_id] = delta
+
         columns = self.table.c
         statement = (
-            select(
-                columns.source_id,
-                columns[self.account_column],
-                func.sum(columns[self.delta_column]),
-                func.max(columns.created_at),
-                func.array_agg(columns.created_by).aggregate_order_by(columns.created_at.desc())[1],
-            )
+            select(self.table)
             .where(columns.store_id == writer.store_id)
             .where(match_any(columns.source_id, expected_deltas))
-            .group_by(columns.source_id, columns[self.account_column])
+            .order_by(columns.created_at)
         )
         # A correction takes the time and author of the latest entry that it corrects.
-        recorded = {
-            (source_id, account_id): (int(delta), created_at, created_by)
-            for source_id, account_id, delta, created_at, created_by in writer.connection.execute(
-                statement
-            )
-        }
-        for source_id, deltas in expected_deltas.items():
-            for account_id in deltas:
-                recorded.setdefault(
-                    (source_id, account_id), (0, get_current_instant(), SERVER_AUTHOR_ID)
-                )
+        stamps: dict[tuple[UUID, UUID], tuple[int, UUID]] = {}
+        for entry in writer.connection.execute(statement).mappings():
+            key = entry["source_id"], entry[self.account_column]
+            differences[key] -= entry[self.delta_column]
+            stamps[key] = entry["created_at"], entry["created_by"]
 
-        corrections = []
-        for (source_id, account_id), (delta, created_at, created_by) in recorded.items():
-            difference = expected_deltas[source_id].get(account_id, 0) - delta
-            if difference != 0:
-                corrections.append(
-                    self.create_correction(
-                        source_id, account_id, difference, created_at, created_by
-                    )
-                )
+        server_stamp = get_current_instant(), SERVER_AUTHOR_ID
+        corrections = [
+            self.create_correction(*key, difference, *stamps.get(key, server_stamp))
+            for key, difference in differences.items()
+            if difference != 0
+        ]
         self.append_entries(writer, corrections)
 
 

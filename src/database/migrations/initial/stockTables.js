@@ -45,6 +45,7 @@ export const STOCK_STATEMENTS = [
     quantity INTEGER NOT NULL DEFAULT 0
   )`,
   'CREATE INDEX batchesByMedicine ON batches (medicineId, createdAt)',
+  'CREATE INDEX batchesBelowZero ON batches (medicineId) WHERE quantity < 0',
   'CREATE INDEX batchesByNumber ON batches (batchNo COLLATE NOCASE)',
   `CREATE INDEX batchesWithBalance ON batches (medicineId, expiry, batchNo, unitsPerPack, mrpPaise)
     WHERE quantity != 0`,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import http from 'node:http';
 import axios from 'axios';
 import { createId } from '../../src/domain/ids';
 
@@ -23,9 +24,16 @@ const createUniqueCredentials = name => ({
   password: 'test-password',
 });
 
+// Uvicorn closes a connection after a 500, which would fail the next request on a shared one.
+const httpAgent = new http.Agent({ keepAlive: false });
+
 const postJson = async (url, body, session) => {
   const headers = session && { Authorization: `Bearer ${session.accessToken}` };
-  const { status, data } = await axios.post(url, body, { headers, validateStatus: null });
+  const { status, data } = await axios.post(url, body, {
+    headers,
+    httpAgent,
+    validateStatus: null,
+  });
   if (status >= 300) {
     const error = new Error(`POST ${url} returned ${status}: ${JSON.stringify(data)}`);
     throw Object.assign(error, { status });

@@ -18,7 +18,7 @@ import { SalesCard } from './SalesCard';
 import { StockAlertTiles } from './StockAlertTiles';
 
 const PHONE_BILL_COUNT = 3;
-const TABLET_BILL_COUNT = 8;
+const TABLET_BILL_COUNT = 7;
 
 const loadHome = async (database, { today, expiryAlertDays, billCount }) => ({
   dailySales: await listRecentDailySales(database, { today }),
@@ -71,7 +71,7 @@ export const HomeScreen = ({ navigation }) => {
         {({ dailySales, alerts, recentBills, hasMedicines }) => (
           <ScrollBody isWide={isTablet} contentContainerStyle={isTablet && styles.columns}>
             <Stack style={isTablet && styles.column}>
-              <SalesCard dailySales={dailySales} />
+              <SalesCard dailySales={dailySales} isLarge={isTablet} />
               <CounterActions navigation={navigation} />
               <StockAlertTiles {...alerts} expiryAlertDays={expiryAlertDays} />
             </Stack>
@@ -90,6 +90,6 @@ export const HomeScreen = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: spacing.xl, padding: spacing.xl },
+  columns: { flexDirection: 'row', gap: spacing.lg },
   column: { flex: 1 },
 });

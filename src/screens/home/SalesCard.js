@@ -5,13 +5,14 @@ import { formatDayAndMonth, formatMoneyShort } from '../../localization';
 import { colors, radius, spacing } from '../../theme';
 import { AppText } from '../../widgets';
 
-const CHART_HEIGHT = 62;
+const SMALL_BAR = { width: 13, maxHeight: 62 };
+const LARGE_BAR = { width: 18, maxHeight: 150 };
 const EMPTY_BAR_HEIGHT = 3;
 
 // A longer amount, such as ₹12,34,567, does not fit beside the chart in the large type.
 const MAX_LARGE_AMOUNT_LENGTH = 7;
 
-const WeekChart = ({ dailySales }) => {
+const WeekChart = ({ dailySales, barSize: { width, maxHeight } }) => {
   const { t } = useTranslation('home');
   const peakPaise = Math.max(1, ...dailySales.map(day => day.salesPaise));
   const summary = dailySales
@@ -25,7 +26,7 @@ const WeekChart = ({ dailySales }) => {
           style={[
             styles.bar,
             index === dailySales.length - 1 && styles.todayBar,
-            { height: Math.max((day.salesPaise / peakPaise) * CHART_HEIGHT, EMPTY_BAR_HEIGHT) },
+            { width, height: Math.max((day.salesPaise / peakPaise) * maxHeight, EMPTY_BAR_HEIGHT) },
           ]}
         />
       ))}
@@ -34,7 +35,7 @@ const WeekChart = ({ dailySales }) => {
 };
 
 /** Today's sales and bill count beside the week's bars. The last of `dailySales` is today. */
-export const SalesCard = ({ dailySales }) => {
+export const SalesCard = ({ dailySales, isLarge }) => {
   const { t } = useTranslation('home');
   const { salesPaise, billCount } = dailySales[dailySales.length - 1];
   const amount = formatMoneyShort(salesPaise);
@@ -56,7 +57,7 @@ export const SalesCard = ({ dailySales }) => {
           {t('common:counts.bill', { count: billCount })}
         </AppText>
       </View>
-      <WeekChart dailySales={dailySales} />
+      <WeekChart dailySales={dailySales} barSize={isLarge ? LARGE_BAR : SMALL_BAR} />
     </View>
   );
 };
@@ -70,10 +71,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.darkPanel,
   },
-  figures: { flex: 1, justifyContent: 'space-between' },
+  figures: { flex: 1, justifyContent: 'center', gap: 2 },
   chart: { flexDirection: 'row', alignItems: 'flex-end', gap: 5, marginBottom: 2 },
   bar: {
-    width: 13,
     borderTopLeftRadius: 3,
     borderTopRightRadius: 3,
     backgroundColor: colors.primaryMuted,

@@ -16,6 +16,7 @@ from dawabahi.core.schemas import (
     UnitsPerPack,
 )
 from dawabahi.stock.models import Barcode, Batch, Medicine, PriceChange, StockAdjustment
+from dawabahi.sync.ledger_rows import StockMovementRow
 from dawabahi.sync.rows import UNSET, AuthoredRow, EditRow
 
 
@@ -70,6 +71,22 @@ class StockAdjustmentRow(AuthoredRow):
     quantity: Quantity
     target_batch_id: UUID | None = None
     reason: LongText | None = None
+
+    def check_movements(self, movements: list[StockMovementRow]) -> None:
+        """Raise `ValueError` unless `movements` are those that this adjustment describes."""
+        batch_ids = [self.batch_id, *([self.target_batch_id] if self.kind == "repack" else [])]
+        actual_keys = [(row.batch_id, row.kind, row.created_at) for row in movements]
+        if actual_keys != [(batch_id, self.kind, self.created_at) for batch_id in batch_ids]:
+            raise ValueError(
+                f"Adjustment {self.id} needs one movement per batch, with its kind and createdAt"
+            )
+        # The delta of a count depends on the device's balance; `settle_counts` corrects it.
+        expected_delta = self.quantity if self.kind == "entry" else -self.quantity
+        if self.kind != "count" and movements[0].quantity_delta != expected_delta:
+            raise ValueError(
+                f"quantityDelta is {movements[0].quantity_delta}, "
+                f"but adjustment {self.id} moves {expected_delta}"
+            )
 
 
 class PriceChangeRow(AuthoredRow):

@@ -27,7 +27,7 @@ import {
 import { MorningAlertCard } from './alerts/MorningAlertCard';
 
 const COMMON_DAY_COUNTS = [30, 60, 90, 180];
-const MAX_DAY_COUNT = 365;
+const MAX_DAY_COUNT = 730;
 
 /** The expiry window, which the owner sets for the store, and this phone's morning notification. */
 export const AlertSettingsScreen = ({ navigation }) => {

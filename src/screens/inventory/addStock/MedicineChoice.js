@@ -9,7 +9,7 @@ import { useLiveQuery } from '../../../hooks/useLiveQuery';
 import { useToday } from '../../../hooks/useToday';
 import { joinDetails } from '../../../localization';
 import { Banner, Button, Card, FormTextField, IconTile, ListRow } from '../../../widgets';
-import { PackUnitField } from '../fields/MedicineFields';
+
 import { formatStock } from '../stockLabels';
 
 import { guessUnits } from './stockFormValues';
@@ -42,14 +42,14 @@ export const ChosenMedicine = ({ medicine, onClear }) => {
   );
 };
 
-/** The name and pack of a new medicine. Stored medicines with a similar name are offered below. */
+/** The name of a new medicine. Stored medicines with a similar name are offered below. */
 export const NewMedicineFields = ({ scanProps, onChoose }) => {
   const { t } = useTranslation('inventory');
-  const { setValue } = useFormContext();
+  const { getValues, setValue } = useFormContext();
   const today = useToday();
   const name = useWatch({ name: 'name' }) ?? '';
   const [dismissedName, setDismissedName] = useState(null);
-  const [isPackUnitChosen, setIsPackUnitChosen] = useState(false);
+
   const { data: { suggestions = [], duplicate } = {} } = useLiveQuery(
     database => findSimilarMedicines(database, { name, today }),
     [name, today]
@@ -60,7 +60,8 @@ export const NewMedicineFields = ({ scanProps, onChoose }) => {
     scanProps.onChange?.();
     const { packUnit, looseUnit } = guessUnits(typedName);
     setValue('looseUnit', looseUnit);
-    if (!isPackUnitChosen) {
+    // A pack unit that differs from the guess for the previous name was chosen by the user.
+    if (getValues('packUnit') === guessUnits(name).packUnit) {
       setValue('packUnit', packUnit);
     }
   };
@@ -104,7 +105,6 @@ export const NewMedicineFields = ({ scanProps, onChoose }) => {
           onAction={() => onChoose(duplicate.id)}
         />
       ) : null}
-      <PackUnitField onChange={() => setIsPackUnitChosen(true)} />
     </>
   );
 };

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { SectionHeading } from '../../../widgets';
+import { FieldRow, SectionHeading } from '../../../widgets';
 import { BarcodeField } from '../fields/BarcodeField';
 import { BatchFields } from '../fields/BatchFields';
 import {
@@ -9,33 +9,44 @@ import {
   GstRateField,
   HasExpiryField,
   PackSizeField,
+  PackUnitField,
   SupplierField,
 } from '../fields/MedicineFields';
 import { QuantityFields } from '../fields/QuantityFields';
 
 import { getEnteredUnits, hasPackSize } from './stockFormValues';
 
-/** The fields below the medicine's name: the required ones first, in the order of a pack's print. */
+// Goods without an expiry, such as a thermometer, come in these.
+const UNDATED_PACK_UNITS = ['box', 'piece'];
+
+/** The fields below the medicine's name: the required ones first. */
 export const StockFields = ({ medicine, getScanProps }) => {
   const { t } = useTranslation('inventory');
   const [packUnit, looseUnit, unitsPerPack, hasExpiry] = useWatch({
     name: ['packUnit', 'looseUnit', 'unitsPerPack', 'hasExpiry'],
   });
   const units = getEnteredUnits({ packUnit, looseUnit, unitsPerPack }, medicine);
+  const isPackSizeAsked = hasPackSize(packUnit, medicine);
 
   return (
     <>
-      <BatchFields {...{ hasExpiry, packUnit, getScanProps }} />
-      {hasPackSize(packUnit, medicine) && (
-        <PackSizeField
-          packUnit={packUnit}
-          looseUnit={units.looseUnit}
-          {...getScanProps('unitsPerPack')}
-        />
+      {(!medicine || isPackSizeAsked) && (
+        <FieldRow>
+          {!medicine && <PackUnitField />}
+          {isPackSizeAsked && (
+            <PackSizeField
+              packUnit={packUnit}
+              looseUnit={units.looseUnit}
+              {...getScanProps('unitsPerPack')}
+            />
+          )}
+        </FieldRow>
       )}
+      {!medicine && (!hasExpiry || UNDATED_PACK_UNITS.includes(packUnit)) && <HasExpiryField />}
+      <BatchFields {...{ hasExpiry, packUnit, getScanProps }} />
+
       <QuantityFields units={units} />
       <GstRateField isRequired />
-      {!medicine && packUnit !== 'strip' && <HasExpiryField />}
       <SectionHeading title={t('addStock.optional')} />
       <BarcodeField medicineId={medicine?.id} {...getScanProps('barcode')} />
       <SupplierField name="supplierId" label={t('fields.supplier')} />

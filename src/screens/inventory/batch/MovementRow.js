@@ -10,7 +10,7 @@ const ICONS_BY_KIND = {
   purchase: 'truck-outline',
   sale: 'receipt-text-outline',
   cancellation: 'close-circle-outline',
-  return: 'keyboard-return',
+  sale_return: 'keyboard-return',
   supplier_return: 'truck-delivery-outline',
   count: 'counter',
   write_off: 'trash-can-outline',

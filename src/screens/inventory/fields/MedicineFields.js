@@ -21,7 +21,7 @@ const HSN_PATTERN = /^\d{2,8}$/;
 export const PackUnitField = props => {
   const { t } = useTranslation('inventory');
   return (
-    <FormChoiceField
+    <FormSelectField
       name="packUnit"
       label={t('fields.packUnit')}
       options={listUnitOptions(PACK_UNITS)}

@@ -1,11 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { useToday } from '../../../hooks/useToday';
+import { spacing } from '../../../theme';
 import {
   EmptyState,
   FloatingAction,
+  Inline,
   NoResultsState,
   QueryList,
   Screen,
@@ -57,14 +60,18 @@ export const InventoryList = ({ initialSelection, selectedId, onSelect, onAddSto
   return (
     <Screen
       title={t('list.title')}
-      actions={<InventoryMenu />}
+
       toolbar={
         <>
-          <SearchField
-            value={searchText}
-            onChangeText={setSearchText}
-            placeholder={t('list.search')}
-          />
+          <Inline gap="xs">
+            <SearchField
+              value={searchText}
+              onChangeText={setSearchText}
+              placeholder={t('list.search')}
+              style={styles.search}
+            />
+            <InventoryMenu style={styles.menu} />
+          </Inline>
           <InventoryFilters value={selection} onChange={setSelection} />
         </>
       }
@@ -115,3 +122,8 @@ export const InventoryList = ({ initialSelection, selectedId, onSelect, onAddSto
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  search: { flex: 1 },
+  menu: { marginRight: -spacing.md },
+});

@@ -9,7 +9,7 @@ import { ActionMenu } from '../../../widgets';
 import { StockValueSheet } from './StockValueSheet';
 
 /** The actions on the inventory as a whole. */
-export const InventoryMenu = () => {
+export const InventoryMenu = ({ style }) => {
   const { t } = useTranslation('inventory');
   const navigation = useNavigation();
   const isOwner = useIsOwner();
@@ -18,6 +18,7 @@ export const InventoryMenu = () => {
   return (
     <>
       <ActionMenu
+        style={style}
         title={t('list.title')}
         actions={[
           { label: t('value.title'), icon: 'currency-inr', onPress: () => setIsValueOpen(true) },

@@ -16,10 +16,7 @@ const BATCHES_BY_NAME = {
   'Antacid Gel 200 ml': [[11, 1]],
   'Azithromycin 500 Tablet': [[4, -1]],
   'Cough Syrup 100 ml': [[60, 7, 'CS118A']],
-  'Eye Lubricant Drops 10 ml': [
-    [9, 0],
-    [24, 19],
-  ],
+  'Eye Lubricant Drops 10 ml': [[14, 0]],
   'Glimepiride 2 Tablet': [[4, 14]],
   'Insulin 30/70 Vial 10 ml': [[2, 9]],
   'Iron Folic Capsule': [

@@ -1,10 +1,12 @@
-// `%`, `"` and a decimal point are part of a word, because they tell products apart.
-const SEPARATOR_PATTERN = /[^a-z0-9%".\u00c0-\u1fff\u3040-\ud7ff]+|\.(?!\d)/g;
 const INCH_MARK_PATTERN = /[“”″]|''/g;
 const IGNORED_PATTERN = /['’`\u0300-\u036f\u093c\u200c\u200d]/g;
 const DEVANAGARI_DIGIT_PATTERN = /[०-९]/g;
 const DEVANAGARI_ZERO = '०'.charCodeAt(0);
-const NUMBER_PATTERN = /\d+(?:\.\d+)?(?:\s*[%"])?/g;
+const BARE_FRACTION_PATTERN = /(^|\s)\.(?=\d)/g;
+const DETACHED_SIGN_PATTERN = /(\d)\s+(?=%)/g;
+
+// A run of letters, or a number with the `%` or `"` after it, which tells products apart.
+const WORD_PATTERN = /[a-z\u00c0-\u1fff\u3040-\ud7ff]+|\d+(?:\.\d+)?[%"]?/g;
 
 /**
  * Returns `text` as lower-case words with one space between them. Numbers become words of their
@@ -17,13 +19,13 @@ export const normalizeSearchText = text =>
     .toLowerCase()
     .replace(IGNORED_PATTERN, '')
     .replace(DEVANAGARI_DIGIT_PATTERN, digit => digit.charCodeAt(0) - DEVANAGARI_ZERO)
-    .replace(SEPARATOR_PATTERN, ' ')
-    .replace(NUMBER_PATTERN, number => ` ${number.replace(/ /g, '')} `)
-    .replace(/ {2,}/g, ' ')
-    .trim();
+    .replace(BARE_FRACTION_PATTERN, ' 0.')
+    .replace(DETACHED_SIGN_PATTERN, '$1')
+    .match(WORD_PATTERN)
+    ?.join(' ') ?? '';
 
 /** Numbers are never corrected: a different strength is a different product. */
-export const isCorrectableWord = word => word.length >= 3 && !/[\d%".]/.test(word);
+export const isCorrectableWord = word => word.length >= 3 && !/^\d/.test(word);
 
 /**
  * Returns the beginnings of `word` that one insertion, deletion, substitution or transposition

@@ -15,11 +15,11 @@ import {
   AppText,
   Button,
   Card,
-  FilterChips,
   FormFields,
   FormIntegerField,
   Screen,
   ScrollBody,
+  SegmentedControl,
   Tag,
   useToast,
 } from '../../widgets';
@@ -78,8 +78,7 @@ export const AlertSettingsScreen = ({ navigation }) => {
               maximum={MAX_DAY_COUNT}
             />
             {isOwner && (
-              <FilterChips
-                isWrapping
+              <SegmentedControl
                 value={dayCount}
                 options={COMMON_DAY_COUNTS.map(value => ({
                   value,

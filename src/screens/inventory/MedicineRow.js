@@ -16,7 +16,7 @@ export const MedicineRow = memo(({ medicine, alertDate, filter, isSelected, onPr
       title={medicine.name}
       subtitle={joinDetails(
         medicine.manufacturer,
-        medicine.matchedBy === 'details' && medicine.composition,
+        ['details', 'typo'].includes(medicine.matchedBy) && medicine.composition,
         batchCount > 0 ? t('list.batchCount', { count: batchCount }) : t('list.noStock')
       )}
       value={formatStock(medicine.quantity, medicine)}

@@ -27,6 +27,8 @@ export const StockFields = ({ medicine, getScanProps }) => {
   });
   const units = getEnteredUnits({ packUnit, looseUnit, unitsPerPack }, medicine);
   const isPackSizeAsked = hasPackSize(packUnit, medicine);
+  const isPackSizeChanged =
+    medicine !== null && unitsPerPack > 0 && unitsPerPack !== medicine.unitsPerPack;
 
   return (
     <>
@@ -37,6 +39,11 @@ export const StockFields = ({ medicine, getScanProps }) => {
             <PackSizeField
               packUnit={packUnit}
               looseUnit={units.looseUnit}
+              warning={
+                isPackSizeChanged
+                  ? t('warnings.otherPackSize', { unitsPerPack: medicine.unitsPerPack })
+                  : undefined
+              }
               {...getScanProps('unitsPerPack')}
             />
           )}

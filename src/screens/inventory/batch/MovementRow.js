@@ -18,10 +18,14 @@ const ICONS_BY_KIND = {
   correction: 'sync',
 };
 
-const formatDelta = (quantityDelta, units) =>
-  quantityDelta === 0
-    ? '0'
-    : `${quantityDelta > 0 ? '+' : '−'}${formatQuantity(Math.abs(quantityDelta), units)}`;
+/** Packs with loose units go in brackets, because `−5 strips + 4` would read as a subtraction. */
+const formatDelta = (quantityDelta, units) => {
+  if (quantityDelta === 0) {
+    return '0';
+  }
+  const text = formatQuantity(Math.abs(quantityDelta), units);
+  return `${quantityDelta > 0 ? '+' : '−'}${text.includes('+') ? `(${text})` : text}`;
+};
 
 /** One change to a batch's stock. A press opens its bill or purchase. */
 export const MovementRow = ({ movement, units }) => {

@@ -1,0 +1,18 @@
+// Picking among the latest rows makes devices work on the same records, which causes conflicts.
+const RECENT_ROW_COUNT = 8;
+
+/** Returns one of the latest rows of `table` that match the SQL `condition`, or undefined. */
+export const pickRow = async ({ context, random }, table, condition = 'true') => {
+  const rows = await context.database.all(
+    `SELECT * FROM ${table} WHERE ${condition} ORDER BY rowid DESC LIMIT ${RECENT_ROW_COUNT}`
+  );
+  return random.pickItem(rows);
+};
+
+/** Returns an operation that calls `run(scope, row)` with a picked row, if there is one. */
+export const withRow = (table, run, condition) => async scope => {
+  const row = await pickRow(scope, table, condition);
+  if (row) {
+    await run(scope, row);
+  }
+};

@@ -1,10 +1,12 @@
 import { saveCustomer } from '../../src/database/customers';
+import { getMonthEnd } from '../../src/domain/dates';
 import { SAMPLE_ITEMS } from '../../src/printing/invoice/sampleBill';
 import { sellBatches } from './billing';
 import { addTestStock } from './stockFixtures';
 
 /** Stocks the three sample items and sells them to Asha Verma for ₹221. */
 export const sellSampleItems = async (context, cartFields) => {
+  const expiry = getMonthEnd(new Date(context.clock.now()).getFullYear() + 1, 2);
   const items = [];
   for (const { quantity, discountBasisPoints, ...fields } of SAMPLE_ITEMS) {
     const stock = await addTestStock(context, {
@@ -12,7 +14,7 @@ export const sellSampleItems = async (context, cartFields) => {
       quantity: 150,
       hsn: '3004',
       gstRate: 5,
-      expiry: '2068-02-29',
+      expiry,
     });
     items.push({ ...stock, quantity, discountBasisPoints });
   }

@@ -56,11 +56,11 @@ const createMediaStyles = (paper, footerLabel) => `
       ? ''
       : `@page { @bottom-right {
           content: ${quoteCssString(`${footerLabel} · Page `)} counter(page) " of " counter(pages);
-          color: ${colors.mutedInk}; font: 7pt var(--body-font); } }`
+          color: ${colors.mutedInk}; font: 7pt var(--body-font); font-variant-numeric: lining-nums; } }`
   }
-  @media print { body { font-size: calc(${paper.fontSizePoints}pt * var(--font-scale)); } }
+  @media print { body { padding: 0 1px; font-size: calc(${paper.fontSizePoints}pt * var(--font-scale)); } }
   @media screen {
-    body { padding: 16px; background: ${colors.backdrop}; font-size: max(13px, 14.5px * var(--font-scale)); }
+    body { padding: 16px; background: ${colors.backdrop}; font-size: max(13px, 13.5px * var(--font-scale)); }
     .muted { font-size: max(12px, 0.88em); }
     .sheet { position: relative; overflow: hidden; margin: 0 auto; padding: 16px;
       max-width: ${Math.round(paper.widthPoints * (paper.isRoll ? 1.7 : 1.5))}px;

@@ -2,9 +2,21 @@ import { sumField } from '../../domain/money';
 import { formatAmount, formatExpiry, formatPercent } from '../../localization';
 import { formatDocumentQuantity } from '../formats';
 
+const DETAIL_FORMATS = {
+  manufacturer: text => text,
+  batchNo: text => `Batch ${text}`,
+  expiry: text => `Exp ${text}`,
+  schedule: text => `Sch. ${text}`,
+  hsn: text => `HSN ${text}`,
+  mrp: text => `MRP ${text}`,
+  discount: text => `${text} off`,
+  taxable: text => `Taxable ${text}`,
+  gstRate: text => `GST ${text}`,
+};
+
 /**
- * Returns the text of each field of a bill line, and `details`: the labelled fields, grouped into
- * rows, for layouts that lack a column for them.
+ * Returns the text of each field of a bill line, and `details`: the same fields with labels, for
+ * layouts that lack a column for them.
  */
 export const buildLineModel = (line, index, hasTax) => {
   const fields = {
@@ -24,23 +36,9 @@ export const buildLineModel = (line, index, hasTax) => {
     amount: formatAmount(line.grossPaise),
     schedule: line.schedule === 'none' ? null : line.schedule,
   };
-  const describeField = (key, prefix = '', suffix = '') =>
-    fields[key] ? [{ key, text: prefix + fields[key] + suffix }] : [];
-  const details = [
-    [
-      ...describeField('manufacturer'),
-      ...describeField('batchNo', 'Batch '),
-      ...describeField('expiry', 'Exp '),
-      ...describeField('schedule', 'Sch. '),
-    ],
-    [
-      ...describeField('mrp', 'MRP '),
-      ...describeField('discount', '', ' off'),
-      ...describeField('hsn', 'HSN '),
-      ...describeField('taxable', 'Taxable '),
-      ...describeField('gstRate', 'GST '),
-    ],
-  ];
+  const details = Object.entries(DETAIL_FORMATS)
+    .filter(([key]) => fields[key])
+    .map(([key, formatDetail]) => ({ key, text: formatDetail(fields[key]) }));
   return { ...fields, details };
 };
 

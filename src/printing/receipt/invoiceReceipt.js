@@ -22,11 +22,15 @@ const buildCancellationBlocks = ({ cancellation }) =>
       ]
     : [];
 
-const buildLineBlocks = line => [
-  createTextBlock(line.name, BOLD),
-  createTextBlock(joinDetails(...line.details.flat().map(({ text }) => text))),
-  createPairBlock(`Qty ${line.quantity}`, line.amount, BOLD),
-];
+// The GST rate shares the amount's line, which saves a line of paper per item.
+const buildLineBlocks = line => {
+  const details = line.details.filter(({ key }) => key !== 'gstRate');
+  return [
+    createTextBlock(`${line.serialNo}. ${line.name}`, BOLD),
+    createTextBlock(joinDetails(...details.map(({ text }) => text))),
+    createPairBlock(joinDetails(line.quantity, line.gstRate && `GST ${line.gstRate}`), line.amount),
+  ];
+};
 
 const buildTaxBlocks = ({ taxRows, stateTaxName }) =>
   taxRows.length > 1
@@ -61,7 +65,8 @@ export const buildInvoiceReceipt = invoice => [
     createTextBlock(joinDetails(`${party.label}: ${party.name}`, ...party.details))
   ),
   RULE_BLOCK,
-  ...invoice.lines.flatMap(line => [...buildLineBlocks(line), RULE_BLOCK]),
+  ...invoice.lines.flatMap(buildLineBlocks),
+  RULE_BLOCK,
   ...invoice.summaryRows.map(row => createPairBlock(row.label, row.value)),
   createPairBlock('TOTAL', invoice.total, { ...BOLD, isTall: true }),
   ...invoice.paymentRows.map(row => createPairBlock(row.label, row.value, { isBold: row.isDue })),

@@ -52,7 +52,7 @@ export const classicTemplate = {
     .taxes th { border-bottom: 1px solid ${colors.rule}; }
     footer .row { align-items: flex-end; margin-top: 0.4em; }
     .words { font-size: 0.9em; }
-    @media print { .details p { display: inline; margin-right: 0.8em; } }
+    @media screen { body { line-height: 1.25; } .items .details td { padding-bottom: 0.15em; } }
     .signature { flex: none; }
     .footer-text { margin-top: 0.8em; padding-top: 0.5em; border-top: 1px solid ${colors.rule}; text-align: center; }
   `,

@@ -43,11 +43,11 @@ export const ITEM_TABLE_STYLES = `
   }
 `;
 
-const renderDetailText = details => renderFieldList(details.map(({ text }) => text));
-
-/** Returns every labelled field of `line`, one paragraph per row of `line.details`. */
-export const renderLineDetails = line =>
-  line.details.map(details => html`<p class="muted">${renderDetailText(details)}</p>`);
+/** Returns the labelled fields of `line` that are not among `shownKeys`. */
+export const renderLineDetails = (line, shownKeys = []) => {
+  const details = line.details.filter(({ key }) => !shownKeys.includes(key));
+  return html`<p class="muted">${renderFieldList(details.map(({ text }) => text))}</p>`;
+};
 
 const getCellClass = key =>
   [key, COLUMNS[key].isNumeric && 'numeric', !CORE_COLUMN_KEYS.includes(key) && 'optional']
@@ -55,9 +55,8 @@ const getCellClass = key =>
     .join(' ');
 
 const renderItem = (line, columnKeys, isExpanded) => {
-  const remainingDetails = line.details.flat().filter(({ key }) => !columnKeys.includes(key));
   const nameDetails =
-    isExpanded && html`<p class="muted optional">${renderDetailText(remainingDetails)}</p>`;
+    isExpanded && html`<div class="optional">${renderLineDetails(line, columnKeys)}</div>`;
   return html`
     <tbody>
       <tr class="values">

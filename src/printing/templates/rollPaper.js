@@ -6,7 +6,7 @@ const MARGIN_POINTS = 10;
 
 // In multiples of the font size. With these averages every invoice font fits on one page.
 const CHARACTER_WIDTH = 0.45;
-const LINE_HEIGHT = 1.25;
+const LINE_HEIGHT = 1.52;
 const LOGO_AND_SPACING_HEIGHT = 10;
 const QR_HEIGHT = 9;
 

@@ -97,6 +97,8 @@ export const PrinterSettingsScreen = () => {
                 />
               }
             />
+          </Card>
+          <Card>
             <SwitchRow
               label={t('printer.printOnSave')}
               description={t('printer.printOnSaveHint')}

@@ -3,6 +3,8 @@
 The API never calls the broker. It writes mail to the outbox table, which a scheduled task sends.
 """
 
+import logging
+
 from celery import Celery, signals
 from sqlalchemy.orm import Session
 
@@ -28,6 +30,8 @@ app.conf.update(
 
 def set_up_logging(**_signal_arguments: object) -> None:
     configure_logging(settings.log_level)
+    # At INFO, Celery logs three lines for each run of the outbox task.
+    logging.getLogger("celery").setLevel(logging.WARNING)
 
 
 def send_outbox() -> None:

@@ -47,6 +47,7 @@ def settings(database_url):
         patch.setenv("SECRET_KEY", secrets.token_hex(32))
         patch.setenv("SIGNUPS_PER_ADDRESS", "1000000")
         patch.setenv("FAILED_ATTEMPTS_PER_ADDRESS", "1000000")
+        patch.setenv("MAILS_PER_ADDRESS", "1000000")
         patch.setenv("LOG_LEVEL", "WARNING")
         command.upgrade(Config(ALEMBIC_CONFIG_PATH), "head")
         yield get_settings()

@@ -99,8 +99,8 @@ def request_reset_code(
 ) -> None:
     """Mail a reset code. The response is the same whether or not the account exists."""
     email = normalize_email(body.email)
-    count_attempt(session, f"reset-mail:address:{address}", get_settings().reset_mails_per_address)
-    count_attempt(session, f"reset-mail:account:{email}", get_settings().reset_mails_per_account)
+    count_attempt(session, f"mail:{address}", get_settings().mails_per_address)
+    count_attempt(session, f"reset-mail:{email}", get_settings().reset_mails_per_account)
     if user := find_user(session, email):
         send_reset_code(session, user, email)
 

@@ -32,7 +32,7 @@ class Settings(DatabaseSettings):
     failed_attempts_per_address: PositiveInt = 200
     signups_per_address: PositiveInt = 500
     reset_mails_per_account: PositiveInt = 3
-    reset_mails_per_address: PositiveInt = 50
+    mails_per_address: PositiveInt = 50
     invites_per_account: PositiveInt = 30
 
     # Without `smtp_host`, the worker prints mail instead of sending it.

@@ -48,10 +48,12 @@ def get_store_access(
 
 @router.post("/stores/{store_id}/invites")
 def create_invite(
-    owner: CurrentOwner, session: DatabaseSession, body: CreateInviteRequest
+    body: CreateInviteRequest, owner: CurrentOwner, session: DatabaseSession, address: ClientAddress
 ) -> CreatedInvite:
     email = normalize_email(body.email) if body.email else None
     count_attempt(session, f"create-invite:{owner.id}", get_settings().invites_per_account)
+    if email:
+        count_attempt(session, f"mail:{address}", get_settings().mails_per_address)
     return invites.create_invite(session, owner, body.name, email)
 
 

@@ -6,6 +6,7 @@ from fastapi.testclient import TestClient
 
 from tests.support import (
     PASSWORD,
+    create_owner,
     generate_email,
     generate_phone,
     post_sign_in,
@@ -95,6 +96,14 @@ def test_reset_mails_are_limited(client):
     body = {"email": generate_email()}
 
     assert list_statuses(lambda: client.post("/auth/reset-code", json=body)) == [204, 204, 204, 429]
+
+
+def test_invite_mails_are_limited(client_at_new_address, settings, monkeypatch):
+    monkeypatch.setattr(settings, "mails_per_address", ATTEMPT_LIMIT)
+    owner = create_owner(client_at_new_address)
+    path, body = f"/stores/{owner.store_id}/invites", {"email": generate_email()}
+
+    assert list_statuses(lambda: owner.post(path, json=body)) == [200, 200, 200, 429]
 
 
 def test_invite_codes_are_limited_for_a_user(user):

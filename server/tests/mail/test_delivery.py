@@ -8,7 +8,7 @@ from sqlalchemy import delete
 from dawabahi.mail.delivery import send_due_mails
 from dawabahi.mail.models import OutboxMail
 from tests.outbox import list_mails
-from tests.processes import find_free_port, run_process
+from tests.processes import find_free_port, run_process, run_redis
 from tests.support import create_invite, create_owner, generate_email, wait_until
 
 
@@ -54,20 +54,32 @@ def read_body(message):
     return message.get_body(["plain"]).get_content()
 
 
-def test_the_worker_sends_an_invite(invite, smtp_settings, received_messages, tmp_path):
+def run_worker(smtp_settings, directory, redis_url):
     command = [sys.executable, "-m", "celery", "--quiet", "--app", "dawabahi.worker", "worker"]
-    options = ["--beat", "--pool", "solo", "--schedule", tmp_path / "schedule"]
+    options = ["--beat", "--pool", "solo", "--schedule", directory / "schedule"]
     environment = {
+        "REDIS_URL": redis_url,
         "SMTP_HOST": "127.0.0.1",
         "SMTP_PORT": str(smtp_settings.smtp_port),
         "SMTP_SECURITY": "none",
     }
+    return run_process([*command, *options], environment)
 
-    with run_process([*command, *options], environment):
-        [message] = wait_until(lambda: received_messages, timeout_seconds=90)
 
-    assert message["To"].addresses[0].addr_spec == invite["email"]
-    assert invite["code"] in read_body(message)
+def test_the_worker_sends_mail_queued_during_each_redis_outage(
+    owner, smtp_settings, received_messages, tmp_path
+):
+    redis_port = find_free_port()
+    with run_worker(smtp_settings, tmp_path, f"redis://127.0.0.1:{redis_port}"):
+        for _outage in range(2):
+            invite = create_invite(owner, email=generate_email())
+
+            with run_redis(redis_port):
+                wait_until(lambda: received_messages, timeout_seconds=90)
+
+            message = received_messages.pop()
+            assert message["To"].addresses[0].addr_spec == invite["email"]
+            assert invite["code"] in read_body(message)
 
 
 def test_a_mail_is_sent_once(invite, session, smtp_settings, received_messages):

@@ -47,6 +47,9 @@ const sessionSlice = createSlice({
       activateStore(state, addedStore.id);
     },
     storeSelected: (state, { payload: storeId }) => activateStore(state, storeId),
+    storeRenamed: (state, { payload: { id, name } }) => {
+      state.stores = state.stores.map(store => (store.id === id ? { ...store, name } : store));
+    },
     storeFileRemoved: (state, { payload: storeId }) => {
       state.localStoreIds = state.localStoreIds.filter(id => id !== storeId);
     },
@@ -61,6 +64,7 @@ export const {
   sessionExpired,
   storeAdded,
   storeSelected,
+  storeRenamed,
   storeFileRemoved,
 } = sessionSlice.actions;
 

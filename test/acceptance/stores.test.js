@@ -5,7 +5,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { signIn, signUpOwner } from '../../dev/headless/accounts';
 import { arrangeStore } from '../../dev/headless/headlessDevice';
-import { getStoreProfile } from '../../src/database/storeProfile';
+import { getStoreProfile, updateStoreProfile } from '../../src/database/storeProfile';
 import { RouteName } from '../../src/navigation/routeNames';
 import { fillFields, fillStoreFields, findHome, pressButton } from '../support/accountActions';
 import { renderOwnerApp } from '../support/renderApp';
@@ -93,6 +93,16 @@ test('a store that could not be created offline is created on a retry', async ()
   await pressButton('Create store');
 
   expect(await findHome('Mysuru Branch')).toBeOnTheScreen();
+});
+
+test('the list of stores shows a new name at once', async () => {
+  const app = await renderOwnerApp(server, { controls: { isOnline: false } });
+  await app.navigate(RouteName.ACCOUNT);
+
+  await updateStoreProfile(app.context, { name: 'Nirmal Chemists' });
+
+  await waitFor(() => expect(screen.queryByText('Nirmal Medicals')).not.toBeOnTheScreen());
+  expect(screen.getByText('Nirmal Chemists')).toBeOnTheScreen();
 });
 
 test('an existing user joins another store with an invite code', async () => {

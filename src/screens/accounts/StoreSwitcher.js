@@ -1,10 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { useStoreProfile } from '../../hooks/useStoreProfile';
-import { selectStores } from '../../slices/session';
+import { selectStores, storeRenamed } from '../../slices/session';
 import { sizes, spacing } from '../../theme';
 import { AppIcon, AppText, BottomSheet, Touchable } from '../../widgets';
 
@@ -13,9 +13,15 @@ import { StoreList } from './stores/StoreList';
 /** The open store's name, as a header title. With several stores it opens the list of them. */
 export const StoreSwitcher = () => {
   const { t } = useTranslation('accounts');
-  const { name } = useStoreProfile();
+  const dispatch = useDispatch();
+  const { id, name } = useStoreProfile();
   const stores = useSelector(selectStores);
   const [isOpen, setIsOpen] = useState(false);
+
+  // The list of stores comes from the server at each connection, so it lags behind an edit.
+  useEffect(() => {
+    dispatch(storeRenamed({ id, name }));
+  }, [dispatch, id, name]);
 
   const title = (
     <AppText variant="title" role="heading" numberOfLines={1} style={styles.title}>

@@ -45,7 +45,8 @@ export const DeleteAccountSheet = ({ onClose }) => {
       {ownedStoreNames.length > 0 && (
         <Banner
           tone="danger"
-          message={t('deletion.ownedStores', { storeNames: ownedStoreNames.join(', ') })}
+          title={ownedStoreNames.join('\n')}
+          message={t('deletion.ownedStores')}
         />
       )}
       {unsentCount > 0 && (

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useIsTablet } from '../../../hooks/useIsTablet';
@@ -10,6 +10,9 @@ import { AppText, Button, Inline, Screen, ScrollBody, Stack } from '../../../wid
 
 import { BrandMark } from './BrandMark';
 import { WelcomePanel } from './WelcomePanel';
+
+// In a shorter window the panel would push Create account out of view.
+const MIN_WELCOME_WINDOW_HEIGHT = 740;
 
 const LanguageToggle = () => {
   const dispatch = useDispatch();
@@ -30,6 +33,8 @@ const LanguageToggle = () => {
 export const SignedOutLayout = ({ title, message, hasWelcome, children }) => {
   const { t } = useTranslation('accounts');
   const isTablet = useIsTablet();
+  const { height } = useWindowDimensions();
+  const isWelcomeVisible = isTablet || (hasWelcome && height >= MIN_WELCOME_WINDOW_HEIGHT);
   return (
     <Screen
       titleContent={
@@ -41,7 +46,7 @@ export const SignedOutLayout = ({ title, message, hasWelcome, children }) => {
       actions={<LanguageToggle />}
     >
       <ScrollBody isWide contentContainerStyle={isTablet ? styles.columns : styles.rows}>
-        {(hasWelcome || isTablet) && <WelcomePanel isTall={isTablet} />}
+        {isWelcomeVisible && <WelcomePanel isTall={isTablet} />}
         <Stack style={isTablet && styles.formColumn}>
           <Stack gap="xs">
             <AppText variant="figure" role="heading">
@@ -59,5 +64,5 @@ export const SignedOutLayout = ({ title, message, hasWelcome, children }) => {
 const styles = StyleSheet.create({
   rows: { gap: spacing.xl },
   columns: { flexDirection: 'row' },
-  formColumn: { flex: 1, justifyContent: 'center', padding: 2 * spacing.xl },
+  formColumn: { flex: 1, justifyContent: 'center', paddingHorizontal: 2 * spacing.xl },
 });

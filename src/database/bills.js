@@ -24,6 +24,7 @@ export const isBillSaved = async (database, { billId }) =>
 
 /**
  * Returns one page of bills, newest first. `today` supplies the year of a `query` such as `11 Jan`.
+ * Payments are not tied to bills, so `duePaise` is the unpaid part capped at the customer's dues.
  */
 export const listBills = (
   database,
@@ -38,7 +39,10 @@ export const listBills = (
   const order = conditions[0]?.order ?? 'createdAt DESC, rowid DESC';
   return database.all(
     `SELECT id, number, createdAt, businessDate, customerId, totalPaise, paidPaise, mode, status,
-       json_extract(buyer, '$.name') AS buyerName
+       json_extract(buyer, '$.name') AS buyerName,
+       min(totalPaise - paidPaise, max(0, coalesce(
+         (SELECT duesPaise FROM customers WHERE id = customerId), 0
+       ))) AS duePaise
      FROM bills WHERE ${whereClause} ORDER BY ${order} LIMIT ? OFFSET ?`,
     [...conditions.flatMap(condition => condition.parameters), limit, offset]
   );

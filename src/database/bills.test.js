@@ -60,6 +60,18 @@ describe('listBills', () => {
   });
 });
 
+test('a credit bill is due only while its customer has dues', async () => {
+  const context = await createTestContext();
+  const customerId = await saveCustomer(context, { name: 'Asha Verma' });
+  await sellBatches(context, [await addTestStock(context)], { customerId, paymentMode: 'credit' });
+  const listAll = () => listBills(context.database, { limit: 10 });
+  expect(await listAll()).toMatchObject([{ duePaise: 11200 }]);
+
+  await context.database.run('UPDATE customers SET duesPaise = -500');
+
+  expect(await listAll()).toMatchObject([{ duePaise: 0 }]);
+});
+
 test('getBill returns null for an unknown id', async () => {
   expect(await getBill(database, { billId: 'unknown' })).toBeNull();
 });

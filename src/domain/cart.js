@@ -71,6 +71,15 @@ export const applyCustomer = (cart, customer) => {
   };
 };
 
+/** Returns a new cart that keeps only the customer of `cart`, with their default discount. */
+export const restartCart = ({ customerId, customerName, ...cart }, billId) => ({
+  ...createCart(billId),
+  customerId,
+  customerName,
+  isCustomerDiscount: cart.isCustomerDiscount,
+  discountBasisPoints: cart.isCustomerDiscount ? cart.discountBasisPoints : 0,
+});
+
 /** Returns the fields that a cart line copies from a sellable batch. */
 export const copyBatchFields = ({ id, batchNo, expiry, unitsPerPack, mrpPaise }) => ({
   batchId: id,

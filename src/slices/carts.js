@@ -6,6 +6,7 @@ import {
   copyBatchFields,
   createCart,
   haveSameBatch,
+  restartCart,
 } from '../domain/cart';
 import { createId } from '../domain/ids';
 import { MAX_QUANTITY } from '../domain/quantity';
@@ -61,9 +62,12 @@ const cartsSlice = createSlice({
   initialState: {},
   reducers: {
     addCartLine: withNewId(
-      forOpenCart((cart, { line, newId }) => {
-        cart.billId ??= newId;
-        insertLine(cart, { ...line, discountBasisPoints: cart.discountBasisPoints });
+      forStore((carts, { line, newId }) => {
+        // An emptied cart does not show its discount, payment or prescription, so they are dropped.
+        if (carts.open.lines.length === 0) {
+          carts.open = restartCart(carts.open, carts.open.billId ?? newId);
+        }
+        insertLine(carts.open, { ...line, discountBasisPoints: carts.open.discountBasisPoints });
       })
     ),
     updateCartLine: forLine((cart, index, { changes }) => {

@@ -93,6 +93,18 @@ describe('discounts', () => {
     expect(listDiscounts(carts)).toEqual([0]);
   });
 
+  test('a customer chosen before the first line gives their default', () => {
+    expect(listDiscounts(reduceActions([setCustomer(500), addLine('a')]))).toEqual([500]);
+  });
+
+  test('the discount of an emptied cart does not reach the next sale', () => {
+    const removeLine = ['removeCartLine', { lineId: 'a' }];
+
+    const carts = reduceActions([addLine('a'), setPercent(1000), removeLine, addLine('b')]);
+
+    expect(listDiscounts(carts)).toEqual([0]);
+  });
+
   test('a customer without a default keeps a typed discount', () => {
     const carts = reduceActions([addLine('a'), setPercent(1000), setCustomer(0)]);
 

@@ -87,6 +87,20 @@ export const scenes = [
     },
   },
   {
+    name: 'long-cart',
+    start: 'staff',
+    async run(device) {
+      await fillCart(device);
+      for (const name of ['Aspirin 75 Tablet', 'Bandage 10 cm', 'Calcium D3 Tablet']) {
+        await addItem(device, name);
+      }
+      await device.press('Discount on Calcium D3 Tablet');
+      await device.capture('line-discount');
+      await device.press('Close');
+      await addItem(device, 'Cetirizine 10 Tablet');
+    },
+  },
+  {
     name: 'payment',
     start: 'owner',
     async run(device) {

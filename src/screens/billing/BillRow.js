@@ -14,9 +14,8 @@ const getBillTag = (bill, t) => {
   if (bill.status === 'cancelled') {
     return { label: t('bills.cancelled'), tone: 'danger', icon: 'cancel' };
   }
-  const duePaise = bill.totalPaise - bill.paidPaise;
-  return duePaise > 0
-    ? { label: t('customer.due', { amountPaise: duePaise }), tone: 'warning' }
+  return bill.duePaise > 0
+    ? { label: t('customer.due', { amountPaise: bill.duePaise }), tone: 'warning' }
     : { label: formatPaymentMode(bill.mode) };
 };
 

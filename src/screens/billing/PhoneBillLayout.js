@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useCartSelector } from '../../hooks/useCart';
+import { colors } from '../../theme';
 import { Screen } from '../../widgets';
 import { CartHeaderActions } from './cart/CartHeaderActions';
 import { CartList } from './cart/CartList';
@@ -17,6 +18,7 @@ import { useItemSearch } from './search/useItemSearch';
 export const PhoneBillLayout = ({ notice, isRepeat }) => {
   const { t } = useTranslation('billing');
   const hasLines = useCartSelector(carts => carts.open.lines.length > 0);
+  const hasHeldBills = useCartSelector(carts => carts.held.length > 0);
   const { searchText, inputProps, selectMedicine, clearSearch } = useItemSearch();
   const isSearching = searchText !== '';
   const frequentItems = useMemo(
@@ -28,24 +30,26 @@ export const PhoneBillLayout = ({ notice, isRepeat }) => {
     <Screen
       title={t('title')}
       hasSyncStatus={isSearching || !hasLines}
-      actions={!isSearching && <CartHeaderActions />}
+      actions={!isSearching && (hasLines || hasHeldBills) && <CartHeaderActions />}
       toolbar={<ItemSearchBar autoFocus={!hasLines && !isRepeat} {...inputProps} />}
       footer={
         hasLines && (isSearching ? <CartSummaryBar onPress={clearSearch} /> : <CheckoutPanel />)
       }
     >
-      {isSearching && (
-        <ItemResults searchText={searchText} onSelect={selectMedicine} onClear={clearSearch} />
-      )}
-      <View style={isSearching ? styles.hidden : styles.cart}>
+      <View aria-hidden={isSearching} style={styles.cart}>
         {notice}
         <CartList empty={frequentItems} />
       </View>
+      {isSearching && (
+        <View style={[StyleSheet.absoluteFill, styles.results]}>
+          <ItemResults searchText={searchText} onSelect={selectMedicine} onClear={clearSearch} />
+        </View>
+      )}
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
   cart: { flex: 1 },
-  hidden: { display: 'none' },
+  results: { backgroundColor: colors.background },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { calculateLineGross } from '../../../domain/billTotals';
 import { useCartSelector } from '../../../hooks/useCart';
-import { formatMoney } from '../../../localization';
+import { formatMoney, joinDetails } from '../../../localization';
 import { colors, spacing } from '../../../theme';
 import { AppIcon, AppText, Inline, Touchable } from '../../../widgets';
 import { LineControls } from './LineControls';
@@ -20,12 +20,14 @@ export const CartLine = memo(({ lineId }) => {
   if (!line) {
     return null;
   }
+  const amount = formatMoney(calculateLineGross(line));
+  const batchText = describeBatch(line, t);
 
   return (
     <View style={styles.line}>
       <Touchable
         label={t('batch.change', { name: line.name })}
-        accessibilityHint={describeBatch(line, t)}
+        accessibilityHint={joinDetails(amount, batchText)}
         style={styles.summary}
         onPress={() => openSheet('batch', { line })}
       >
@@ -33,11 +35,11 @@ export const CartLine = memo(({ lineId }) => {
           <AppText variant="strong" style={styles.name}>
             {line.name}
           </AppText>
-          <AppText variant="amount">{formatMoney(calculateLineGross(line))}</AppText>
+          <AppText variant="amount">{amount}</AppText>
         </Inline>
         <Inline gap="xs">
           <AppText variant="small" color="secondaryText" style={styles.batch}>
-            {describeBatch(line, t)}
+            {batchText}
           </AppText>
           <AppIcon name="chevron-down" size={18} color="secondaryText" />
         </Inline>

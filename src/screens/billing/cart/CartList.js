@@ -3,6 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { useCartSelector } from '../../../hooks/useCart';
+import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import { selectLineIds } from '../../../slices/cartSelectors';
 import { CartLine } from './CartLine';
 import { CartTools } from './CartTools';
@@ -14,6 +15,7 @@ const renderLine = ({ item }) => <CartLine lineId={item} />;
 /** The customer and the lines of the open cart. It subscribes to line ids, not to their content. */
 export const CartList = memo(({ empty }) => {
   const lineIds = useCartSelector(selectLineIds, shallowEqual);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const listRef = useRef(null);
   const lastLineId = lineIds.at(-1);
   const hasNewLine = useRef(true);
@@ -22,10 +24,11 @@ export const CartList = memo(({ empty }) => {
     hasNewLine.current = true;
   }, [lastLineId]);
 
-  const revealNewLine = () => {
+  const revealNewLine = (contentWidth, contentHeight) => {
     if (hasNewLine.current && lastLineId) {
       hasNewLine.current = false;
-      listRef.current.scrollToEnd();
+      // `scrollToEnd` estimates from rows that it has measured, and stops short of a new one.
+      listRef.current.scrollToOffset({ offset: contentHeight });
     }
   };
 
@@ -38,7 +41,7 @@ export const CartList = memo(({ empty }) => {
       renderItem={renderLine}
       ListHeaderComponent={CustomerBar}
       ListEmptyComponent={empty}
-      ListFooterComponent={lineIds.length > 0 ? CartTools : null}
+      ListFooterComponent={lineIds.length > 0 && !isKeyboardVisible ? CartTools : null}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

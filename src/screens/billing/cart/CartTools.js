@@ -52,5 +52,5 @@ export const CartTools = () => {
 };
 
 const styles = StyleSheet.create({
-  tools: { paddingHorizontal: spacing.xs, paddingVertical: spacing.xs },
+  tools: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
 });

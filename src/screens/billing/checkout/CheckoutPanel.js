@@ -2,31 +2,39 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import { formatMoneyShort } from '../../../localization';
 import { Button, Inline } from '../../../widgets';
 import { UpiQrCode } from '../../invoices/UpiQrCode';
 import { useCartEnvironment, useOpenCartSheet } from '../cart/cartContext';
 import { useCartReview } from '../cart/useCartReview';
 import { PaymentChoice } from './PaymentChoice';
-import { SaveProblem } from './SaveProblem';
+import { SaveProblem, isItemProblem } from './SaveProblem';
 import { TaxSummary } from './TaxSummary';
 import { useSaveBill } from './useSaveBill';
 
-/** The tax summary, the payment and Save. */
+/** The tax summary, the payment and Save. It shrinks above the keyboard to leave lines in view. */
 export const CheckoutPanel = memo(() => {
   const { t } = useTranslation('billing');
   const { store } = useCartEnvironment();
-  const { cart, totals, payment, problem } = useCartReview();
   const openSheet = useOpenCartSheet();
   const [save, isSaving] = useSaveBill();
+  const { cart, totals, payment, problem: currentProblem } = useCartReview();
+  // The commit takes the stock just before the cart is cleared, which is not a problem.
+  const problem = isSaving ? null : currentProblem;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // An item's problem replaces the payment rows, so that its line's fix has room to show.
+  const hasPaymentRows = !problem || !isItemProblem(problem);
   const upiTender = payment.tenders.find(tender => tender.mode === 'upi');
 
   return (
     <>
-      {problem && !isSaving && <SaveProblem problem={problem} customerId={cart.customerId} />}
-      {upiTender && !problem && <UpiQrCode amountPaise={upiTender.amountPaise} />}
-      <TaxSummary totals={totals} store={store} />
-      <PaymentChoice cart={cart} payment={payment} />
+      {problem && <SaveProblem problem={problem} customerId={cart.customerId} />}
+      {upiTender && !problem && !isKeyboardVisible && (
+        <UpiQrCode amountPaise={upiTender.amountPaise} />
+      )}
+      {hasPaymentRows && !isKeyboardVisible && <TaxSummary totals={totals} store={store} />}
+      {hasPaymentRows && <PaymentChoice cart={cart} payment={payment} />}
       <Inline align="stretch">
         <Button
           isCompact

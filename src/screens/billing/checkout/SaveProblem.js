@@ -16,6 +16,8 @@ const SHEET_BY_PROBLEM = {
   prescriptionRequired: 'prescription',
 };
 
+export const isItemProblem = problem => !(problem.type in SHEET_BY_PROBLEM);
+
 /** Why Save is disabled, with the way to resolve it. */
 export const SaveProblem = ({ problem, customerId }) => {
   const { t } = useTranslation('billing');

@@ -5,7 +5,7 @@ export const describeBalance = ({ overpaidPaise, duePaise, changePaise }, t) => 
   }
   if (duePaise > 0) {
     return {
-      tone: 'warning',
+      tone: 'neutral',
       icon: 'notebook-outline',
       title: t('billing:payment.due', { amountPaise: duePaise }),
     };

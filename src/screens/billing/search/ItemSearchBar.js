@@ -20,7 +20,7 @@ const ScanActions = memo(() => {
       />
       <IconAction
         variant="tinted"
-        icon="ocr"
+        icon="text-recognition"
         label={t('search.scanPack')}
         onPress={() => openScanner('pack')}
       />

@@ -10,11 +10,12 @@ const MAX_QUERY_LENGTH = 200;
 
 /** Returns up to `limit` matches of one tier by name. Matches in stock displace the others. */
 const findTierMatches = async (database, tier, { stockFilter, searchText, today, limit }) => {
+  // SQLite compiles a statement again whenever a bound LIMIT is set, so `limit` is inline.
   const selectMatches = inStockFrom =>
     database.all(
       `SELECT DISTINCT summary.medicineId, searchName, inStockUntil
-      FROM ${tier.source} AND ${stockFilter.condition} AND inStockUntil >= ? LIMIT ?`,
-      [...tier.parameters, ...stockFilter.parameters, inStockFrom, limit]
+      FROM ${tier.source} AND ${stockFilter.condition} AND inStockUntil >= ? LIMIT ${limit}`,
+      [...tier.parameters, ...stockFilter.parameters, inStockFrom]
     );
   const sortByName = rows =>
     rows.sort((left, right) => (left.searchName < right.searchName ? -1 : 1));

@@ -11,6 +11,7 @@ from dawabahi.stock.rows import (
     PriceChangeRow,
     StockAdjustmentRow,
 )
+from dawabahi.stock.settlement import settle_repacks
 from dawabahi.sync.change_types import ChangeType, Payload
 from dawabahi.sync.ledger_rows import StockMovementRow
 
@@ -59,5 +60,5 @@ STOCK_CHANGE_TYPES = [
     ChangeType("barcode.save", MedicineSavePayload),
     ChangeType("batch.update", BatchUpdatePayload),
     ChangeType("stock.add", StockAddPayload),
-    ChangeType("stock.adjust", StockAdjustPayload),
+    ChangeType("stock.adjust", StockAdjustPayload, settle=settle_repacks),
 ]

@@ -1,10 +1,10 @@
-from collections import defaultdict
+from collections import Counter, defaultdict
 from uuid import UUID
 
 from sqlalchemy import Select, bindparam, exists, select
 
 from dawabahi.core.models import JsonObject
-from dawabahi.stock.models import StockAdjustment, StockMovement
+from dawabahi.stock.models import Batch, StockAdjustment, StockMovement
 from dawabahi.sync.ledgers import STOCK_LEDGER
 from dawabahi.sync.writer import StoreWriter, match_any
 
@@ -71,3 +71,39 @@ def settle_counts(writer: StoreWriter) -> None:
                 )
             )
     STOCK_LEDGER.append_entries(writer, corrections)
+
+
+def settle_repacks(writer: StoreWriter, adjustment_ids: set[UUID]) -> None:
+    """Reverse each of `adjustment_ids` that repacks stock which another repack already moved.
+
+    Two offline devices that correct the same pack size would otherwise double the stock.
+    """
+    is_repack = (StockAdjustment.store_id == writer.store_id) & (StockAdjustment.kind == "repack")
+    statement = (
+        select(
+            StockAdjustment.id, StockAdjustment.batch_id, StockAdjustment.quantity, Batch.quantity
+        )
+        .join(Batch, (Batch.store_id == writer.store_id) & (Batch.id == StockAdjustment.batch_id))
+        .where(is_repack, match_any(StockAdjustment.id, adjustment_ids), Batch.quantity < 0)
+        .order_by(StockAdjustment.created_at.desc())
+    )
+    overdrawing_repacks = writer.connection.execute(statement).all()
+    if not overdrawing_repacks:
+        return
+
+    balances = {batch_id: balance for _, batch_id, _, balance in overdrawing_repacks}
+    repack_counts = Counter(
+        writer.connection.scalars(
+            select(StockAdjustment.batch_id).where(
+                is_repack, match_any(StockAdjustment.batch_id, balances)
+            )
+        )
+    )
+    reversed_ids = []
+    for repack_id, batch_id, quantity, _ in overdrawing_repacks:
+        # A small shortfall comes from an offline sale; a repeated repack overdraws by its size.
+        if repack_counts[batch_id] > 1 and abs(balances[batch_id] + quantity) < -balances[batch_id]:
+            reversed_ids.append(repack_id)
+            repack_counts[batch_id] -= 1
+            balances[batch_id] += quantity
+    STOCK_LEDGER.settle_sources(writer, {repack_id: {} for repack_id in reversed_ids})

@@ -77,16 +77,33 @@ def test_staff_can_write_stock_off(staff, batch):
     assert get_quantity(staff, batch) == 970
 
 
-def test_a_repack_moves_the_stock_to_its_target(owner, batch):
+def repack_batch(caller, batch, minute):
+    """Move all 1,000 units into packs of 10, and return the new batch row."""
     target = batch | {"id": create_id(), "unitsPerPack": 10}
-    change = build_adjustment(owner, batch, "repack", 1000, -1000, minute=1)
+    change = build_adjustment(caller, batch, "repack", 1000, -1000, minute)
     payload = change["payload"]
     payload["batches"] = [target]
     payload["stockAdjustments"][0]["targetBatchId"] = target["id"]
     target_fields = {"id": create_id(), "batchId": target["id"], "quantityDelta": 10000}
     payload["stockMovements"].append(payload["stockMovements"][0] | target_fields)
-    apply_changes(owner, change)
+    apply_changes(caller, change)
+    return target
+
+
+def test_a_repack_moves_the_stock_to_its_target(owner, batch):
+    target = repack_batch(owner, batch, minute=1)
     assert (get_quantity(owner, batch), get_quantity(owner, target)) == (0, 10000)
+
+
+def test_a_repack_on_two_offline_devices_moves_the_stock_once(owner, staff, batch):
+    targets = [repack_batch(owner, batch, minute=2), repack_batch(staff, batch, minute=1)]
+    assert [get_quantity(owner, row) for row in [batch, *targets]] == [0, 10000, 0]
+
+
+def test_a_repack_stands_after_an_offline_sale(owner, staff, batch):
+    apply_changes(staff, build_sale(staff, batch, 900, minute=1))
+    target = repack_batch(owner, batch, minute=2)
+    assert get_quantity(owner, target) == 10000
 
 
 @pytest.mark.parametrize(

@@ -54,8 +54,14 @@ const indexMedicines = async (tx, medicines) => {
 /** Indexes every medicine that was added or renamed since the last call. */
 export const refreshSearchIndex = async tx => {
   let medicines = await listUnindexedMedicines(tx);
+  const isBulk = medicines.length === MEDICINES_PER_STEP;
   while (medicines.length > 0) {
     await indexMedicines(tx, medicines);
     medicines = await listUnindexedMedicines(tx);
+  }
+  if (isBulk) {
+    // Each step wrote a segment, and a query seeks in every segment.
+    await tx.run("INSERT INTO searchWords (searchWords) VALUES ('optimize')");
+    await tx.run("INSERT INTO searchTrigrams (searchTrigrams) VALUES ('optimize')");
   }
 };

@@ -52,20 +52,18 @@ const createBatchTier = batchNo =>
     parameters: [batchNo, batchNo + HIGHEST_CHARACTER],
   };
 
-/** The first and last trigram of each word select candidates, whose name must contain the word. */
+/** Two trigrams of the first long word select candidates, whose name must contain every word. */
 const createInfixTier = words => {
-  const trigrams = words
-    .filter(word => word.length >= TRIGRAM_LENGTH)
-    .flatMap(word => [word.slice(0, TRIGRAM_LENGTH), word.slice(-TRIGRAM_LENGTH)]);
+  const longWord = words.find(word => word.length >= TRIGRAM_LENGTH);
   return (
-    trigrams.length > 0 && {
+    longWord !== undefined && {
       matchedBy: 'name',
       isInfix: true,
       isLastResort: words.length > 1,
       source: matchIndex('searchTrigrams') + ' AND instr(searchName, ?)'.repeat(words.length),
       // A number matches only from its first digit: 50 is not a part of 250.
       parameters: [
-        trigrams.map(quote).join(' AND '),
+        `${quote(longWord.slice(0, TRIGRAM_LENGTH))} AND ${quote(longWord.slice(-TRIGRAM_LENGTH))}`,
         ...words.map(word => (/^\d/.test(word) ? ` ${word}` : word)),
       ],
     }

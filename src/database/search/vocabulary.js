@@ -37,8 +37,9 @@ export const findCompletions = async (database, typedWords) => {
   for (const word of typedWords) {
     if (word.length > INDEXED_PREFIX_LENGTH && isCorrectableWord(word)) {
       const rows = await database.all(
-        'SELECT word FROM searchVocabulary WHERE word >= ? AND word < ? LIMIT ?',
-        [word, word + HIGHEST_CHARACTER, MAX_COMPLETION_COUNT + 1]
+        `SELECT word FROM searchVocabulary WHERE word >= ? AND word < ?
+        LIMIT ${MAX_COMPLETION_COUNT + 1}`,
+        [word, word + HIGHEST_CHARACTER]
       );
       completions.push(rows.length > MAX_COMPLETION_COUNT ? null : rows.map(row => row.word));
     } else {

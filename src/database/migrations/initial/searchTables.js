@@ -44,7 +44,8 @@ export const SEARCH_STATEMENTS = [
   `CREATE INDEX stockSummariesByName
     ON stockSummaries (isArchived, searchName, inStockUntil, aboveLevelUntil, earliestExpiry)`,
   `CREATE INDEX stockSummariesByExpiry
-    ON stockSummaries (isArchived, earliestExpiry, inStockUntil) WHERE earliestExpiry IS NOT NULL`,
+    ON stockSummaries (isArchived, earliestExpiry, inStockUntil, medicineId)
+    WHERE earliestExpiry IS NOT NULL`,
 
   `CREATE TRIGGER summarizeInsertedMedicine AFTER INSERT ON medicines BEGIN
     INSERT INTO stockSummaries (medicineId, isArchived, reorderQuantity, aboveLevelUntil)

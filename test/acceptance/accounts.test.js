@@ -24,6 +24,7 @@ const LIST_ROUTES = [
   [RouteName.TABS, { screen: RouteName.BILLS }, 'No bills yet'],
   [RouteName.TABS, { screen: RouteName.INVENTORY }, 'No medicines yet'],
   [RouteName.DOCTORS, undefined, 'No doctors yet'],
+  [RouteName.PURCHASES, undefined, 'No purchases yet'],
 ];
 
 test('check 1: a new account and store start with ₹0, 0 bills and empty lists', async () => {

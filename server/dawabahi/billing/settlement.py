@@ -11,6 +11,8 @@ from dawabahi.billing.models import Bill, BillLine, SaleReturn, SaleReturnLine
 from dawabahi.sync.ledgers import DUES_LEDGER, STOCK_LEDGER
 from dawabahi.sync.writer import StoreWriter, match_any
 
+PAISE_PER_RUPEE = 100
+
 Record = Row[*tuple[Any, ...]]
 
 
@@ -56,7 +58,7 @@ def _load_histories(writer: StoreWriter, bill_ids: set[UUID]) -> list[BillHistor
     return list(histories.values())
 
 
-def _cap_returns(history: BillHistory) -> ReturnOutcome:
+def _cap_quantities(history: BillHistory) -> ReturnOutcome:
     outcome = ReturnOutcome()
     returnable_by_line = Counter({line.id: line.quantity for line in history.lines})
     for sale_return, lines in history.returns:
@@ -72,6 +74,45 @@ def _cap_returns(history: BillHistory) -> ReturnOutcome:
         gross_paise = sum(line.gross_paise for line in lines)
         excess_paise = sale_return.total_paise * excess_gross_paise // max(gross_paise, 1)
         outcome.excess_paise_by_return[sale_return.id] = excess_paise
+    return outcome
+
+
+def _divide_half_up(dividend: int, divisor: int) -> int:
+    return (2 * dividend + divisor) // (2 * divisor)
+
+
+def _calculate_returned_value(history: BillHistory, outcome: ReturnOutcome) -> int:
+    """Return the total that one credit note for all of the accepted units would have."""
+    returned_by_line = outcome.restocked_by_line + outcome.written_off_by_line
+    gross_paise = sum(
+        _divide_half_up(line.gross_paise * returned_by_line[line.id], line.quantity)
+        for line in history.lines
+    )
+    return _divide_half_up(gross_paise, PAISE_PER_RUPEE) * PAISE_PER_RUPEE
+
+
+def _correct_rounding(history: BillHistory, outcome: ReturnOutcome) -> None:
+    """Adjust the excesses so that the returns, less their excesses, sum to the returned value.
+
+    Offline devices each round to the rupee without the others' returns. If they refunded too
+    little in total, an excess becomes negative, which adds to the credit.
+    """
+    excess_by_return = outcome.excess_paise_by_return
+    returns = [sale_return for sale_return, _ in reversed(history.returns)]
+    counted_paise = sum(row.total_paise - excess_by_return[row.id] for row in returns)
+    difference_paise = counted_paise - _calculate_returned_value(history, outcome)
+    # Returns with credit left come first: credit can be corrected, and refunded cash cannot.
+    for row in sorted(returns, key=lambda row: row.credited_paise <= excess_by_return[row.id]):
+        share_paise = min(difference_paise, row.total_paise - excess_by_return[row.id])
+        excess_by_return[row.id] += share_paise
+        difference_paise -= share_paise
+
+
+def _cap_returns(history: BillHistory) -> ReturnOutcome:
+    outcome = _cap_quantities(history)
+    _correct_rounding(history, outcome)
+    for sale_return, _ in history.returns:
+        excess_paise = outcome.excess_paise_by_return[sale_return.id]
         # The excess comes off the credit first. Beyond that it is cash that has left the shop.
         outcome.credited_paise += max(sale_return.credited_paise - excess_paise, 0)
         outcome.excess_refund_paise += max(excess_paise - sale_return.credited_paise, 0)

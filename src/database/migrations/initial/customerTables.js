@@ -13,6 +13,7 @@ export const CUSTOMER_STATEMENTS = [
   )`,
   'CREATE INDEX customersByName ON customers (name COLLATE NOCASE)',
   'CREATE INDEX customersByPhone ON customers (phone)',
+  'CREATE INDEX customersByDues ON customers (duesPaise DESC, name COLLATE NOCASE)',
 
   // `sourceId` is the bill or payment, or the customer for opening dues.
   `CREATE TABLE duesEntries (
@@ -39,9 +40,11 @@ export const CUSTOMER_STATEMENTS = [
     reversedBy TEXT
   )`,
   'CREATE INDEX paymentsByDate ON payments (businessDate)',
+  'CREATE INDEX paymentsByCustomer ON payments (customerId)',
 
   // totalPaise = creditedPaise (against dues) + refundPaise (in cash). The server sets
-  // `excessPaise` to the value of units that another device had already taken back.
+  // `excessPaise` to the value of units that another device had already taken back, plus any
+  // difference from two devices rounding separately, which can make it negative.
   `CREATE TABLE saleReturns (
     id TEXT PRIMARY KEY,
     number TEXT NOT NULL,

@@ -40,6 +40,18 @@ after(() => browser.close());
 const createInvoicePdf = async (bill, appearance) =>
   createPdfBytes(browser, await renderTestInvoice(bill, appearance));
 
+const measureOverflow = async (bill, appearance, width) => {
+  const page = await browser.newPage({ viewport: { width, height: 600 } });
+  await page.setContent((await renderTestInvoice(bill, appearance)).html);
+  const overflow = await page.evaluate(async () => {
+    await document.fonts.ready;
+    const sheet = document.querySelector('.sheet');
+    return sheet.scrollWidth - sheet.clientWidth;
+  });
+  await page.close();
+  return overflow;
+};
+
 // PDF text extraction drops some spaces and adds others at line ends.
 const removeSpaces = text => text.replace(/\s/g, '');
 
@@ -80,16 +92,12 @@ for (const templateNo of TEMPLATE_NUMBERS) {
         buyer: { name },
         items: [{ name, manufacturer: name, batchNo: name, mrpPaise: 9999900 }, { gstRate: 18 }],
       });
-      const page = await browser.newPage({ viewport: { width: 320, height: 600 } });
-      await page.setContent((await renderTestInvoice(bill, { templateNo, font: 'plexMono' })).html);
-      const overflow = await page.evaluate(async () => {
-        await document.fonts.ready;
-        const sheet = document.querySelector('.sheet');
-        return sheet.scrollWidth - sheet.clientWidth;
-      });
-      await page.close();
 
-      assert.equal(overflow, 0);
+      assert.equal(await measureOverflow(bill, { templateNo, font: 'plexMono' }, 320), 0);
+    });
+
+    test('fits the narrowest screen that shows all columns', async () => {
+      assert.equal(await measureOverflow(createDetailedBill(), { templateNo }, 860), 0);
     });
   });
 }

@@ -23,4 +23,27 @@ export const scenes = [
     await press('Save doctor');
     await waitForText('Enter a 10-digit phone number');
   }),
+  {
+    name: 'prescription',
+    start: 'owner',
+    async run({ press, fill, waitForText, capture }) {
+      await press('New Bill');
+      await fill('Name, batch or maker', 'Cefixime 200');
+      await press(/^Cefixime 200 Tablet,/);
+      await press('Add names');
+      await press('Add to bill');
+      await waitForText('Choose the doctor who wrote');
+      await capture('errors');
+      await press('Choose a doctor');
+      await waitForText('Dr. Kavita Rao');
+      await capture('picker');
+      await fill('Name, specialty or clinic', 'Dr. Ira Sen');
+      await press('Add “Dr. Ira Sen”');
+      await fill('Clinic', 'Sen Polyclinic');
+      await capture('new-doctor');
+      await press('Save doctor');
+      await waitForText('Sen Polyclinic');
+      await fill("Patient's name", 'Aarav Joshi');
+    },
+  },
 ];

@@ -22,8 +22,8 @@ export const toLandscape = paper => ({
   heightPoints: paper.widthPoints,
 });
 
-/** Below this width a sheet reflows for reading on a phone. */
-export const NARROW_SCREEN = '@media screen and (max-width: 719px)';
+/** The widest template needs 860 px. Below that, a sheet reflows for reading on a phone. */
+export const NARROW_SCREEN = '@media screen and (max-width: 859px)';
 
 const BASE_STYLES = `
   * { box-sizing: border-box; margin: 0; padding: 0; }
@@ -62,7 +62,7 @@ const createMediaStyles = (paper, footerLabel) => `
   @media screen {
     body { padding: 16px; background: ${colors.backdrop}; font-size: max(13px, 13.5px * var(--font-scale)); }
     .muted { font-size: max(12px, 0.88em); }
-    .sheet { position: relative; overflow: hidden; margin: 0 auto; padding: 16px;
+    .sheet { position: relative; overflow-x: auto; margin: 0 auto; padding: 16px;
       max-width: ${Math.round(paper.widthPoints * (paper.isRoll ? 1.7 : 1.5))}px;
       background: ${colors.paper}; border: 1px solid ${colors.rule}; border-radius: 6px; }
   }

@@ -13,7 +13,7 @@ import {
   renderTaxTable,
 } from './parts';
 
-const COLUMN_KEYS = ['name', 'quantity', 'mrp', 'discount', 'taxable', 'gstRate', 'amount'];
+const ITEM_COLUMN_KEYS = ['name', 'quantity', 'mrp', 'discount', 'taxable', 'gstRate', 'amount'];
 
 /** A4 with a colour band that leads with the total, party cards and open rows. */
 export const bannerTemplate = {
@@ -27,7 +27,8 @@ export const bannerTemplate = {
         <p class="heading">${invoice.total}</p>
       </div>
     </header>
-    ${renderFacts(invoice)} ${renderPartyColumns(invoice)} ${renderItemTable(invoice, COLUMN_KEYS)}
+    ${renderFacts(invoice)} ${renderPartyColumns(invoice)}
+    ${renderItemTable(invoice, ITEM_COLUMN_KEYS)}
     <footer class="unbroken">
       <section class="closing">
         <div class="fill stack">

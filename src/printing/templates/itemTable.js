@@ -3,7 +3,7 @@ import { renderFieldList } from '../html/fieldList';
 import { html } from '../html/markup';
 import { NARROW_SCREEN } from '../html/page';
 
-const COLUMNS = {
+const ITEM_COLUMNS = {
   serialNo: { label: '#' },
   name: { label: 'Item' },
   manufacturer: { label: 'Maker' },
@@ -28,14 +28,15 @@ export const ITEM_TABLE_STYLES = `
   .items th, .items td { padding: 0.3em 0.4em; }
   .items .serialNo, .items .hsn, .items .expiry { white-space: nowrap; }
   .items .batchNo { min-width: 6em; }
-  .items .name { min-width: 6em; }
+  .items .name { min-width: 6em; width: 100%; }
+  .items.compact .numeric { padding-left: 1em; }
   .items.expanded .name { width: var(--name-width, 26%); }
   .items.expanded .details { display: none; }
   .items .details td { padding-top: 0; }
   .items.compact .values td { padding-bottom: 0; }
   ${NARROW_SCREEN} {
     .items.expanded .optional { display: none; }
-    .items.expanded .name { width: auto; }
+    .items.expanded .name { width: 100%; }
     .items.expanded .details { display: table-row; }
     .items.expanded .values td { padding-bottom: 0; }
     .items.expanded td { border-left: 0; border-right: 0; }
@@ -50,7 +51,7 @@ export const renderLineDetails = (line, shownKeys = []) => {
 };
 
 const getCellClass = key =>
-  [key, COLUMNS[key].isNumeric && 'numeric', !CORE_COLUMN_KEYS.includes(key) && 'optional']
+  [key, ITEM_COLUMNS[key].isNumeric && 'numeric', !CORE_COLUMN_KEYS.includes(key) && 'optional']
     .filter(Boolean)
     .join(' ');
 
@@ -74,9 +75,9 @@ const renderItem = (line, columnKeys, isExpanded) => {
  * name, so every choice of columns shows all that the law requires.
  */
 export const renderItemTable = (invoice, columnKeys = CORE_COLUMN_KEYS) => {
-  const visibleKeys = columnKeys.filter(key => invoice.hasTax || !COLUMNS[key].isTax);
+  const visibleKeys = columnKeys.filter(key => invoice.hasTax || !ITEM_COLUMNS[key].isTax);
   const isExpanded = visibleKeys.length > CORE_COLUMN_KEYS.length;
-  const getLabel = key => (key === 'sgst' ? invoice.stateTaxName : COLUMNS[key].label);
+  const getLabel = key => (key === 'sgst' ? invoice.stateTaxName : ITEM_COLUMNS[key].label);
   return html`
     <table class="items ${isExpanded ? 'expanded' : 'compact'}">
       <thead>

@@ -14,7 +14,7 @@ import {
 } from './parts';
 
 const PAPER = { ...toLandscape(A5), marginPoints: 22, fontSizePoints: 8.2 };
-const COLUMN_KEYS = [
+const ITEM_COLUMN_KEYS = [
   'serialNo',
   'name',
   'manufacturer',
@@ -42,7 +42,7 @@ export const landscapeTemplate = {
       ${renderFacts(invoice)}
     </header>
     <section class="party-lines">${renderPartyLines(invoice)}</section>
-    ${renderItemTable(invoice, COLUMN_KEYS)}
+    ${renderItemTable(invoice, ITEM_COLUMN_KEYS)}
     <footer class="closing">
       <div class="fill sign-off">
         <div class="stack">${renderUpiRequest(invoice.upi)} ${renderFooterText(invoice)}</div>

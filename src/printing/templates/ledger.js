@@ -13,7 +13,7 @@ import {
   renderTaxTable,
 } from './parts';
 
-const COLUMN_KEYS = [
+const ITEM_COLUMN_KEYS = [
   'serialNo',
   'name',
   'hsn',
@@ -38,7 +38,7 @@ export const ledgerTemplate = {
       <div class="brand">${renderLogo(logoUri)} ${renderSeller(invoice.seller)}</div>
       ${renderFacts(invoice)}
     </header>
-    ${renderPartyColumns(invoice)} ${renderItemTable(invoice, COLUMN_KEYS)}
+    ${renderPartyColumns(invoice)} ${renderItemTable(invoice, ITEM_COLUMN_KEYS)}
     <footer class="unbroken">
       <section class="closing frame">
         <div class="fill stack">${renderTaxTable(invoice)} ${renderNotes(invoice)}</div>

@@ -6,12 +6,15 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { Banner, BottomSheet, Button, FormFields, FormTextField, PickerField } from '../../widgets';
 import { DoctorPickerSheet } from './DoctorPickerSheet';
 
+// The server refuses a bill with a longer address.
+const MAX_ADDRESS_LENGTH = 500;
 const NO_PRESCRIBER = { doctorId: null, doctorName: null, doctorAddress: null };
 
 const toPrescriber = doctor => ({
   doctorId: doctor.id,
   doctorName: doctor.name,
-  doctorAddress: [doctor.clinic, doctor.address].filter(Boolean).join(', ') || null,
+  doctorAddress:
+    [doctor.clinic, doctor.address].filter(Boolean).join(', ').slice(0, MAX_ADDRESS_LENGTH) || null,
 });
 
 const getFormValues = (prescription, defaultPatient) => {
@@ -42,6 +45,7 @@ const PrescriberField = ({ form, isRequired }) => {
     <>
       <PickerField
         label={t('prescription.doctor')}
+        isRequired={isRequired}
         placeholder={t('choose')}
         text={field.value?.doctorName}
         hint={field.value?.doctorAddress}

@@ -93,7 +93,7 @@ describe('Inventory', () => {
     const app = await renderWithAlerts();
     await app.navigate(RouteName.ALERT_SETTINGS);
 
-    await pressButton('180 days');
+    await userEvent.press(await screen.findByRole('tab', { name: '180 days' }));
     await pressButton('Save alerts');
 
     await screen.findByText('Saved');

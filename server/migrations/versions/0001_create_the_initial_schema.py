@@ -132,6 +132,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("key_hash", "window_ends_at", name=op.f("pk_rate_limit_counters")),
     )
     op.create_table(
+        "stock_alert_summaries",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), nullable=True),
+        sa.Column("business_date", sa.Date(), nullable=True),
+        sa.Column("expiry_alert_days", sa.BigInteger(), nullable=True),
+        sa.Column("low_stock_count", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("expiring_count", sa.BigInteger(), server_default="0", nullable=False),
+        sa.PrimaryKeyConstraint("store_id", name=op.f("pk_stock_alert_summaries")),
+    )
+    op.create_table(
+        "stock_alerts",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("medicine_id", sa.Uuid(), nullable=False),
+        sa.Column("is_low", sa.Boolean(), nullable=False),
+        sa.Column("is_expiring", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("store_id", "medicine_id", name=op.f("pk_stock_alerts")),
+    )
+    op.create_table(
         "store_counters",
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.Column("sequence", sa.BigInteger(), nullable=False),
@@ -401,6 +419,12 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_medicines_store_id_sequence"), "medicines", ["store_id", "sequence"], unique=False
+    )
+    op.create_index(
+        "ix_medicines_store_id_sort_name",
+        "medicines",
+        ["store_id", sa.literal_column('lower(name) COLLATE "C"')],
+        unique=False,
     )
     op.create_table(
         "payments",
@@ -960,6 +984,7 @@ def downgrade() -> None:
     op.drop_table("purchases")
     op.drop_index(op.f("ix_payments_store_id_sequence"), table_name="payments")
     op.drop_table("payments")
+    op.drop_index("ix_medicines_store_id_sort_name", table_name="medicines")
     op.drop_index(op.f("ix_medicines_store_id_sequence"), table_name="medicines")
     op.drop_table("medicines")
     op.drop_index(op.f("ix_invites_code_hash"), table_name="invites")
@@ -983,6 +1008,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_stores_gstin"), table_name="stores")
     op.drop_table("stores")
     op.drop_table("store_counters")
+    op.drop_table("stock_alerts")
+    op.drop_table("stock_alert_summaries")
     op.drop_table("rate_limit_counters")
     op.drop_index(op.f("ix_outbox_mails_next_attempt_at"), table_name="outbox_mails")
     op.drop_table("outbox_mails")

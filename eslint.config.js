@@ -17,6 +17,7 @@ const FORBIDDEN_IMPORTS_BY_LAYER = {
   importing: [...UI_LAYERS, 'database', 'sync', 'api'],
   parsing: [...UI_LAYERS, 'database', 'sync', 'api'],
   printing: [...UI_LAYERS, 'database', 'sync', 'api'],
+  purchasing: [...UI_LAYERS, 'database', 'sync', 'api'],
   scanning: [...UI_LAYERS, 'database', 'sync', 'api'],
   domain: [...UI_LAYERS, 'database', 'sync', 'api', 'localization'],
 };

@@ -31,7 +31,7 @@ export const RouteName = {
 
   // Purchases, suppliers and orders
   PURCHASES: 'Purchases',
-  PURCHASE_EDITOR: 'PurchaseEditor', // purchaseId?, orderId?, parsedBill?
+  PURCHASE_EDITOR: 'PurchaseEditor', // purchaseId?, draftId?, orderId?, supplierId?, parsedBill?
   SUPPLIERS: 'Suppliers',
   SUPPLIER: 'Supplier', // supplierId
   SUPPLIER_FORM: 'SupplierForm', // supplierId?

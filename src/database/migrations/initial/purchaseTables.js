@@ -15,6 +15,7 @@ export const PURCHASE_STATEMENTS = [
   //   [{batchId, packCount, freePackCount, unitsPerPack, attachedQuantity, ratePaise,
   //     discountBasisPoints, gstRate}]
   // A line adds (packCount + freePackCount) × unitsPerPack − attachedQuantity base units.
+  // Pack counts have up to three decimals. A cancelled purchase has no lines.
   `CREATE TABLE purchases (
     id TEXT PRIMARY KEY,
     supplierId TEXT NOT NULL,

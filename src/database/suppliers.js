@@ -1,0 +1,81 @@
+import { RuleError } from '../domain/errors';
+import { createId } from '../domain/ids';
+import { assertIsOwner } from '../domain/roles';
+
+import { runWrite } from './changes';
+import { getRow, pickChangedFields } from './rows';
+
+const SUPPLIER_DEFAULTS = {
+  gstin: null,
+  phone: null,
+  area: null,
+  address: null,
+  drugLicence: null,
+  openingBalancePaise: 0,
+};
+
+const SEARCH_TEXT = `lower(name || ' ' || coalesce(area, '') || ' ' || coalesce(phone, '') || ' ' || coalesce(gstin, ''))`;
+
+// A positive balance is owed to the supplier.
+const SUPPLIERS_WITH_BALANCE = `(
+  SELECT *, openingBalancePaise + purchasedPaise - paidPaise - creditedPaise AS balancePaise FROM (
+    SELECT suppliers.*,
+      (SELECT coalesce(sum(totalPaise), 0) FROM purchases WHERE supplierId = suppliers.id)
+        AS purchasedPaise,
+      (SELECT coalesce(sum(amountPaise), 0) FROM supplierPayments
+        WHERE supplierId = suppliers.id AND reversedAt IS NULL) AS paidPaise,
+      (SELECT coalesce(sum(totalPaise), 0) FROM supplierReturns WHERE supplierId = suppliers.id)
+        AS creditedPaise
+    FROM suppliers
+  )
+)`;
+
+export const getSupplier = (database, supplierId) =>
+  database.get(`SELECT * FROM ${SUPPLIERS_WITH_BALANCE} WHERE id = ?`, [supplierId]);
+
+/** Returns the suppliers whose name, area, phone or GSTIN contain each word of `query`. */
+export const listSuppliers = (
+  database,
+  { query = '', isArchived = false, limit = -1, offset = 0 } = {}
+) => {
+  const words = query.split(/\s+/).filter(Boolean);
+  const conditions = [
+    `archivedAt IS ${isArchived ? 'NOT NULL' : 'NULL'}`,
+    ...words.map(() => `instr(${SEARCH_TEXT}, lower(?))`),
+  ];
+  return database.all(
+    `SELECT * FROM ${SUPPLIERS_WITH_BALANCE} WHERE ${conditions.join(' AND ')}
+    ORDER BY name COLLATE NOCASE, id LIMIT ? OFFSET ?`,
+    [...words, limit, offset]
+  );
+};
+
+/** `payablePaise` includes archived suppliers, and an advance to one does not offset another. */
+export const summarizeSuppliers = database =>
+  database.get(
+    `SELECT coalesce(sum(max(balancePaise, 0)), 0) AS payablePaise,
+      count(archivedAt) AS archivedCount
+    FROM ${SUPPLIERS_WITH_BALANCE}`
+  );
+
+/** Creates a supplier or, for the owner, changes `fields` of the supplier `id`. Returns the row. */
+export const saveSupplier = (context, { id, ...fields }) =>
+  runWrite(context, async write => {
+    if ((!id || 'name' in fields) && !fields.name?.trim()) {
+      throw new RuleError('suppliers:errors.nameRequired');
+    }
+    if (!id) {
+      const supplier = { id: createId(), ...SUPPLIER_DEFAULTS, ...fields };
+      await write.commit('supplier.create', { suppliers: [supplier] });
+      return getSupplier(write.tx, supplier.id);
+    }
+    assertIsOwner(context.user);
+    const edit = pickChangedFields(await getRow(write.tx, 'suppliers', id), fields);
+    if (edit) {
+      await write.commit('supplier.update', { suppliers: [edit] });
+    }
+    return getSupplier(write.tx, id);
+  });
+
+export const setSupplierArchived = (context, { supplierId, isArchived }) =>
+  saveSupplier(context, { id: supplierId, archivedAt: isArchived ? context.clock.now() : null });

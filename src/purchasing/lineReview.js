@@ -1,0 +1,143 @@
+import { normalizeBatchNo } from '../domain/batches';
+import { isExpired } from '../domain/dates';
+import { GST_RATES } from '../domain/gst';
+import { BASIS_POINTS_PER_WHOLE, MAX_AMOUNT_PAISE, scaleAmount } from '../domain/money';
+import {
+  calculateLineAmount,
+  calculatePackCost,
+  getReceivedQuantity,
+} from '../domain/purchaseTotals';
+import { MAX_QUANTITY, MAX_UNITS_PER_PACK } from '../domain/quantity';
+import { foldLookalikes } from '../parsing/confusables';
+
+import { getDoubtId, getLineFigures } from './draft';
+
+/**
+ * An error blocks saving until it is corrected; a doubt, until it is corrected or accepted.
+ *
+ * @typedef {{fields: string[], key: string, values: object}} Finding `t(key, values)` explains it.
+ */
+
+const createFinding = (field, key, values = {}) => ({ fields: [field], key, values });
+
+const isBetween = (value, minimum, maximum) =>
+  value !== null && value >= minimum && value <= maximum;
+
+const hasValidQuantity = line => {
+  const freePackCount = line.freePackCount ?? 0;
+  if (!isBetween(line.packCount, 0, MAX_QUANTITY) || !isBetween(freePackCount, 0, MAX_QUANTITY)) {
+    return false;
+  }
+  const unitsPerPack = line.unitsPerPack ?? 1;
+  const quantity = getReceivedQuantity({ ...line, freePackCount, unitsPerPack });
+  return Number.isInteger(quantity) && isBetween(quantity, 1, MAX_QUANTITY);
+};
+
+const VALIDATORS_BY_FIELD = {
+  medicine: line => Boolean(line.medicine.name?.trim()),
+  expiry: line => line.expiry !== null || !{ ...line.medicine, ...line.medicineEdits }.hasExpiry,
+  packCount: hasValidQuantity,
+  ratePaise: line => isBetween(line.ratePaise, 0, MAX_AMOUNT_PAISE),
+  mrpPaise: line => isBetween(line.mrpPaise, 1, MAX_AMOUNT_PAISE),
+  unitsPerPack: line => isBetween(line.unitsPerPack, 1, MAX_UNITS_PER_PACK),
+  freePackCount: line => isBetween(line.freePackCount ?? 0, 0, MAX_QUANTITY),
+  discountBasisPoints: line => isBetween(line.discountBasisPoints ?? 0, 0, BASIS_POINTS_PER_WHOLE),
+  gstRate: line => GST_RATES.includes(line.gstRate),
+};
+
+/** @returns {Finding[]} */
+export const listLineErrors = line =>
+  Object.entries(VALIDATORS_BY_FIELD)
+    .filter(([field, isValid]) => field in line.invalidTexts || !isValid(line))
+    .map(([field]) => createFinding(field, `purchases:cellErrors.${field}`));
+
+/** Returns the figures of `line` if they are all valid, else null. */
+export const getValidFigures = line =>
+  listLineErrors(line).some(({ fields }) => !['medicine', 'expiry', 'mrpPaise'].includes(fields[0]))
+    ? null
+    : getLineFigures(line);
+
+/** A reason that the parser gave for several fields is one doubt. */
+const listParserDoubts = line => {
+  const doubtsById = new Map();
+  Object.entries(line.reasons).forEach(([field, reason]) => {
+    const fields = doubtsById.get(getDoubtId(reason))?.fields ?? [];
+    doubtsById.set(getDoubtId(reason), { ...reason, fields: [...fields, field] });
+  });
+  return Array.from(doubtsById.values());
+};
+
+const findCostDoubt = line => {
+  const figures = getValidFigures(line);
+  // The parser's doubt about either price already draws attention to them.
+  if (!figures || !line.mrpPaise || (line.reasons.mrpPaise && line.reasons.ratePaise)) {
+    return null;
+  }
+  const paidPaise = scaleAmount(calculateLineAmount(figures), 100 + figures.gstRate, 100);
+  const values = { costPaise: calculatePackCost(figures, paidPaise), mrpPaise: line.mrpPaise };
+  return values.costPaise > values.mrpPaise
+    ? { fields: ['ratePaise', 'mrpPaise'], key: 'purchases:doubts.costAboveMrp', values }
+    : null;
+};
+
+const findGstDoubt = ({ medicine, medicineEdits, gstRate }) =>
+  medicine.gstRate !== null &&
+  GST_RATES.includes(gstRate) &&
+  gstRate !== (medicineEdits.gstRate ?? medicine.gstRate) &&
+  createFinding('gstRate', 'purchases:doubts.gstDiffers', {
+    gstRate,
+    medicineGstRate: medicine.gstRate,
+  });
+
+const findPackDoubt = ({ medicine, unitsPerPack }) =>
+  medicine.id &&
+  unitsPerPack !== null &&
+  unitsPerPack !== medicine.unitsPerPack &&
+  createFinding('unitsPerPack', 'purchases:doubts.packDiffers', {
+    unitsPerPack,
+    medicineUnitsPerPack: medicine.unitsPerPack,
+  });
+
+const findExpiryDoubt = ({ expiry }, today) =>
+  isExpired(expiry, today) && createFinding('expiry', 'purchases:doubts.expired', { expiry });
+
+const findBatchDoubt = ({ batchNo, expiry, reasons }) =>
+  !batchNo?.trim() &&
+  expiry !== null &&
+  !reasons.batchNo &&
+  createFinding('batchNo', 'purchases:doubts.missingBatch');
+
+const isAccepted = (line, doubt) => line.acceptedDoubtIds.includes(getDoubtId(doubt));
+
+/** @returns {Finding[]} */
+export const listLineDoubts = (line, today) =>
+  [
+    ...listParserDoubts(line),
+    findBatchDoubt(line),
+    findExpiryDoubt(line, today),
+    findCostDoubt(line),
+    findPackDoubt(line),
+    findGstDoubt(line),
+  ].filter(doubt => doubt && !isAccepted(line, doubt));
+
+/** True if `batch`, which was added without a purchase, may be the stock that `line` lists. */
+export const isSameStock = (line, batch) => {
+  const batchNo = normalizeBatchNo(line.batchNo ?? '');
+  return (
+    batch.medicineId === line.medicine.id &&
+    batch.unitsPerPack === line.unitsPerPack &&
+    foldLookalikes(batch.batchNo) === foldLookalikes(batchNo) &&
+    (batchNo !== '' || batch.expiry === line.expiry)
+  );
+};
+
+export const createAttachmentDoubt = batch =>
+  createFinding('batchNo', 'purchases:doubts.attach', { batchId: batch.id });
+
+/** Returns the one of `batches` about which the user has yet to say whether it is this line. */
+export const findAttachmentOffer = (line, batches) =>
+  line.original || line.attachedBatchId
+    ? undefined
+    : batches.find(
+        batch => isSameStock(line, batch) && !isAccepted(line, createAttachmentDoubt(batch))
+      );

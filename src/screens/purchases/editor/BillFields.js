@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { matchDraftLines } from '../../../database/purchaseMatching';
+import { getRow } from '../../../database/rows';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useLiveQuery } from '../../../hooks/useLiveQuery';
+import { useStoreContext } from '../../../hooks/useStoreContext';
+import { useToday } from '../../../hooks/useToday';
+import { MAX_INVOICE_NO_LENGTH } from '../../../purchasing/parsedDraft';
+import { Banner, DateField, FieldRow, PickerField, TextField } from '../../../widgets';
+import { SupplierPickerSheet } from '../../suppliers/SupplierPickerSheet';
+
+/** The supplier, number and date of the bill. `errors` maps a field to a message key. */
+export const BillFields = ({ draft, errors, repeatedPurchase, actions }) => {
+  const { t } = useTranslation('purchases');
+  const { database } = useStoreContext();
+  const today = useToday();
+  const [isPicking, setIsPicking] = useState(false);
+  const { supplierId, printedSupplier } = draft;
+  const { data: supplier } = useLiveQuery(
+    storeDatabase => getRow(storeDatabase, 'suppliers', supplierId),
+    [supplierId]
+  );
+
+  // The chosen supplier's remembered corrections may match more lines.
+  const [chooseSupplier] = useAsyncAction(async ({ id }) => {
+    const lines = await matchDraftLines(database, { lines: draft.lines, supplierId: id, today });
+    actions.setFields({ supplierId: id, lines });
+    setIsPicking(false);
+  });
+
+  const getError = field => errors[field] && t(errors[field]);
+  const isUnread = value => Boolean(printedSupplier) && !value;
+  const isSupplierUnknown = isUnread(supplierId) && printedSupplier.name;
+  return (
+    <>
+      <PickerField
+        label={t('fields.supplier')}
+        text={supplier?.name}
+        error={getError('supplierId')}
+        warning={isSupplierUnknown && t('editor.unknownSupplier', printedSupplier)}
+        isHighlighted={isUnread(supplierId)}
+        onPress={() => setIsPicking(true)}
+      />
+      <FieldRow>
+        <TextField
+          label={t('fields.invoiceNo')}
+          value={draft.invoiceNo}
+          error={getError('invoiceNo')}
+          isHighlighted={isUnread(draft.invoiceNo) || Boolean(repeatedPurchase)}
+          autoCapitalize="characters"
+          maxLength={MAX_INVOICE_NO_LENGTH}
+          returnKeyType="done"
+          onChange={invoiceNo => actions.setFields({ invoiceNo })}
+        />
+        <DateField
+          label={t('fields.invoiceDate')}
+          value={draft.invoiceDate}
+          error={getError('invoiceDate')}
+          isHighlighted={isUnread(draft.invoiceDate)}
+          maximumDate={today}
+          onChange={invoiceDate => actions.setFields({ invoiceDate })}
+        />
+      </FieldRow>
+      {repeatedPurchase && <Banner message={t('editor.repeated', repeatedPurchase)} />}
+      {isPicking && (
+        <SupplierPickerSheet
+          suggestion={supplierId ? null : printedSupplier}
+          onSelect={chooseSupplier}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,135 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getBusinessDate } from '../../../domain/dates';
+import { formatQuantity } from '../../../localization';
+import { acceptDoubts, changeCells, editMedicine, getDoubtId } from '../../../purchasing/draft';
+import { createAttachmentDoubt } from '../../../purchasing/lineReview';
+import { colors, radius, sizes, spacing } from '../../../theme';
+import { AppIcon, AppText, Inline, Touchable } from '../../../widgets';
+
+const ICON_BY_TONE = {
+  warning: 'alert-outline',
+  danger: 'alert-circle-outline',
+  success: 'link-variant',
+};
+
+const Note = ({ tone, message, actions = [], itemName, onChange }) => (
+  <View>
+    <Inline align="flex-start" gap="xs">
+      <AppIcon name={ICON_BY_TONE[tone]} size={18} color={tone} />
+      <AppText variant="small" color={tone} style={styles.message}>
+        {message}
+      </AppText>
+    </Inline>
+    {actions.length > 0 && (
+      <Inline isWrapping style={styles.actions}>
+        {actions.map(({ label, transform }) => (
+          <Touchable
+            key={label}
+            label={`${label}, ${itemName}`}
+            onPress={() => onChange(transform)}
+            style={styles.action}
+          >
+            <AppText variant="smallStrong" color="primary" style={styles.actionLabel}>
+              {label}
+            </AppText>
+          </Touchable>
+        ))}
+      </Inline>
+    )}
+  </View>
+);
+
+const listDoubtActions = (doubt, t) => {
+  const { suggestedQuantity: packCount, gstRate, medicineGstRate } = doubt.values;
+  const acceptDoubt = line => acceptDoubts(line, [doubt]);
+  if (doubt.key === 'purchases:doubts.gstDiffers') {
+    return [
+      {
+        label: t('notes.sellAt', { gstRate }),
+        transform: line => editMedicine(line, { gstRate }),
+      },
+      { label: t('notes.keepRate', { gstRate: medicineGstRate }), transform: acceptDoubt },
+    ];
+  }
+  const suggestion = {
+    label: t('notes.useQuantity', { packCount }),
+    transform: line => changeCells(line, { packCount }),
+  };
+  return [...(packCount ? [suggestion] : []), { label: t('notes.accept'), transform: acceptDoubt }];
+};
+
+const describeOffer = (batch, t) => ({
+  tone: 'warning',
+  message: t('purchases:doubts.attach', {
+    quantity: formatQuantity(batch.enteredQuantity, batch),
+    date: getBusinessDate(batch.createdAt),
+  }),
+  actions: [
+    { label: t('notes.attach'), transform: line => ({ ...line, attachedBatchId: batch.id }) },
+    {
+      label: t('notes.separate'),
+      transform: line => acceptDoubts(line, [createAttachmentDoubt(batch)]),
+    },
+  ],
+});
+
+/** Says why each marked cell of a line is marked. `onChange(transform)` applies an answer. */
+export const LineNotes = ({ line, errors, doubts, offer, onChange }) => {
+  const { t } = useTranslation('purchases');
+  const noteProps = { itemName: line.medicine.name ?? t('editor.unnamedItem'), onChange };
+  const noExpiryAction = {
+    label: t('notes.noExpiry'),
+    transform: current =>
+      editMedicine(changeCells(current, { expiry: null }), { hasExpiry: false }),
+  };
+  const detachAction = {
+    label: t('common:actions.undo'),
+    transform: current => ({ ...current, attachedBatchId: null }),
+  };
+  return (
+    <>
+      {errors.map(({ key, fields }) => (
+        <Note
+          key={key}
+          tone="danger"
+          message={t(key)}
+          actions={fields.includes('expiry') ? [noExpiryAction] : []}
+          {...noteProps}
+        />
+      ))}
+      {doubts.map(doubt => (
+        <Note
+          key={getDoubtId(doubt)}
+          tone="warning"
+          message={t(doubt.key, doubt.values)}
+          actions={listDoubtActions(doubt, t)}
+          {...noteProps}
+        />
+      ))}
+      {offer && <Note {...describeOffer(offer, t)} {...noteProps} />}
+      {line.attachedBatchId && (
+        <Note
+          tone="success"
+          message={t('notes.attached')}
+          actions={[detachAction]}
+          {...noteProps}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  message: { flex: 1 },
+  actions: { paddingLeft: 18 + spacing.xs, rowGap: 0 },
+  action: { justifyContent: 'center', minHeight: sizes.minimumTouchTarget },
+  actionLabel: {
+    overflow: 'hidden',
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    borderRadius: radius.control,
+    backgroundColor: colors.primaryTint,
+  },
+});

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { savePurchase } from '../../../database/purchaseSaving';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useStoreContext } from '../../../hooks/useStoreContext';
+import { useToday } from '../../../hooks/useToday';
+import { useConfirm, useToast } from '../../../widgets';
+
+import { loadDraftReview } from './useDraftReview';
+
+export const countOpenLines = review =>
+  review.lines.filter(line => line.hasErrors || line.hasDoubts).length;
+
+/** Saves the draft once nothing is left to correct or accept; else calls `onProblem(review)`. */
+export const useConfirmPurchase = (draft, { onProblem, onSaved }) => {
+  const { t } = useTranslation('purchases');
+  const context = useStoreContext();
+  const today = useToday();
+  const confirm = useConfirm();
+  const { showToast } = useToast();
+  const [hasAttempted, setHasAttempted] = useState(false);
+
+  const confirmWarning = (title, message) =>
+    confirm({
+      title,
+      message,
+      confirmLabel: t('confirm.saveAnyway'),
+      cancelLabel: t('confirm.checkAgain'),
+    });
+
+  const confirmWarnings = async ({ repeatedPurchase, totals }) =>
+    (!repeatedPurchase ||
+      (await confirmWarning(t('confirm.repeatedTitle'), t('editor.repeated', repeatedPurchase)))) &&
+    (!totals.differencePaise ||
+      (await confirmWarning(
+        t('confirm.differenceTitle'),
+        t('confirm.difference', { ...totals, printedTotalPaise: draft.printedTotalPaise })
+      )));
+
+  const [confirmPurchase, isSaving] = useAsyncAction(async () => {
+    const review = await loadDraftReview(context.database, draft, today);
+    const [errorKey] = Object.values(review.errors);
+    const openLineCount = countOpenLines(review);
+    if (errorKey || openLineCount > 0) {
+      setHasAttempted(true);
+      showToast(errorKey ? t(errorKey) : t('confirm.checkFirst', { count: openLineCount }));
+      onProblem(review);
+    } else if (await confirmWarnings(review)) {
+      await savePurchase(context, draft);
+      showToast(t('confirm.saved', { invoiceNo: draft.invoiceNo.trim() }));
+      onSaved();
+    }
+  });
+
+  return { confirmPurchase, isSaving, hasAttempted };
+};

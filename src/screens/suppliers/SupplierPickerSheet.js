@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { listSuppliers, saveSupplier } from '../../database/suppliers';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useStoreContext } from '../../hooks/useStoreContext';
+import { joinDetails } from '../../localization';
+import { BottomSheet, Button, EmptyState, ListRow, PickerSheet } from '../../widgets';
+
+import { SupplierFields, getSupplierFormValues, readSupplierFormValues } from './SupplierFields';
+
+const NewSupplierSheet = ({ initialFields, onCreate, onClose }) => {
+  const { t } = useTranslation('suppliers');
+  const context = useStoreContext();
+  const form = useForm({ defaultValues: getSupplierFormValues(initialFields) });
+  const [save, isSaving] = useFormSubmit(form, async values =>
+    onCreate(await saveSupplier(context, readSupplierFormValues(values)))
+  );
+  return (
+    <BottomSheet
+      title={t('add')}
+      isDirty={form.formState.isDirty}
+      onClose={onClose}
+      footer={<Button label={t('save')} isBusy={isSaving} onPress={save} />}
+    >
+      <SupplierFields form={form} />
+    </BottomSheet>
+  );
+};
+
+/**
+ * Finds or creates a supplier, and passes the row to `onSelect`. `suggestion` holds the `name` and
+ * `gstin` that a bill printed. Open while mounted.
+ */
+export const SupplierPickerSheet = ({ title, suggestion, onSelect, onClose }) => {
+  const { t } = useTranslation('suppliers');
+  const [searchText, setSearchText] = useState('');
+  const [isCreating, setIsCreating] = useState(false);
+  const suppliers = usePagedQuery(
+    (database, page) => listSuppliers(database, { query: searchText, ...page }),
+    [searchText]
+  );
+  const name = searchText.trim() || suggestion?.name;
+
+  const header = (
+    <>
+      <ListRow
+        isAction
+        title={name ? t('addNamed', { name }) : t('add')}
+        onPress={() => setIsCreating(true)}
+      />
+      {isCreating && (
+        <NewSupplierSheet
+          initialFields={{ ...suggestion, name }}
+          onCreate={onSelect}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <PickerSheet
+      title={title ?? t('choose')}
+      onClose={onClose}
+      searchText={searchText}
+      onSearchTextChange={setSearchText}
+      searchPlaceholder={t('search')}
+      header={header}
+      query={suppliers}
+      empty={
+        <EmptyState icon="truck-outline" title={t('empty.title')} message={t('empty.message')} />
+      }
+      renderItem={({ item: supplier }) => (
+        <ListRow
+          title={supplier.name}
+          subtitle={joinDetails(supplier.area, supplier.phone)}
+          onPress={() => onSelect(supplier)}
+        />
+      )}
+    />
+  );
+};

@@ -3,7 +3,7 @@ import { getBill } from '../../src/database/bills';
 import { updateStoreProfile } from '../../src/database/storeProfile';
 import { RouteName } from '../../src/navigation/routeNames';
 import { findUnlabelledControls } from '../support/findUnlabelledControls';
-import { sellSampleItems } from '../support/invoiceScenarios';
+import { returnSampleItem, sellSampleItems } from '../support/invoiceScenarios';
 import { renderOwnerApp, renderSecondDevice, renderStaffApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/setUpTestServer';
 
@@ -90,6 +90,17 @@ test('a just-saved bill states its payment and balance', async () => {
   await openInvoice(app, { isJustSaved: true });
 
   expect(screen.getByText('₹100 received in cash · ₹121 added to dues')).toBeOnTheScreen();
+});
+
+test('an invoice links to its credit note', async () => {
+  const app = await renderOwnerApp(server, { arrange: returnSampleItem });
+  const { number } = await getBill(app.context.database, app.arranged);
+  await openInvoice(app);
+
+  await pressControl(/^Items returned, Credit note .*₹19$/);
+
+  const { html } = (await screen.findByLabelText(/^Invoice .*-R00001$/)).props;
+  expect(html).toContain(`Against invoice ${number}`);
 });
 
 test('staff are not offered Cancel bill', async () => {

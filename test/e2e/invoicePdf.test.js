@@ -76,6 +76,12 @@ for (const templateNo of TEMPLATE_NUMBERS) {
       );
     });
 
+    test('fits a short cancelled bill on one page', async () => {
+      const bill = createTestBill({ status: 'cancelled', cancelledAt: 0 });
+
+      assert.equal(extractPageTexts(await createInvoicePdf(bill, { templateNo })).length, 1);
+    });
+
     test('prints a QR code that decodes to the UPI link', async () => {
       const bill = createTestBill({ paidPaise: 0, tenders: [] });
 

@@ -1,4 +1,5 @@
 import { saveCustomer } from '../../src/database/customers';
+import { saveSaleReturn } from '../../src/database/saleReturns';
 import { getMonthEnd } from '../../src/domain/dates';
 import { SAMPLE_ITEMS } from '../../src/printing/invoice/sampleBill';
 import { sellBatches } from './billing';
@@ -21,4 +22,14 @@ export const sellSampleItems = async (context, cartFields) => {
   const customerId = await saveCustomer(context, { name: 'Asha Verma' });
   const billId = await sellBatches(context, items, { customerId, ...cartFields });
   return { billId, customerId, items };
+};
+
+/** Sells the sample items, then takes back 2 of the 6 Pantoprazole tablets for ₹19. */
+export const returnSampleItem = async context => {
+  const { billId } = await sellSampleItems(context);
+  const items = [{ position: 1, quantity: 2, isRestocked: true }];
+  return {
+    billId,
+    saleReturnId: await saveSaleReturn(context, { billId, items, reason: 'Dose changed' }),
+  };
 };

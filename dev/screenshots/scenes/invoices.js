@@ -1,7 +1,7 @@
 import { cancelBill } from '../../../src/database/billCancellation';
 import { updateStoreProfile } from '../../../src/database/storeProfile';
 import { RouteName } from '../../../src/navigation/routeNames';
-import { sellSampleItems } from '../../../test/support/invoiceScenarios';
+import { returnSampleItem, sellSampleItems } from '../../../test/support/invoiceScenarios';
 
 const PART_PAYMENT = { receivedTenders: [{ mode: 'cash', amountPaise: 10000 }] };
 
@@ -35,6 +35,14 @@ export const scenes = [
     async run({ press, waitForText }) {
       await press('Print');
       await waitForText('Printer not connected');
+    },
+  }),
+  createScene('credit-note', {
+    arrange: returnSampleItem,
+    async run({ navigate, waitForText, capture, arranged: { saleReturnId } }) {
+      await capture('link');
+      await navigate(RouteName.CREDIT_NOTE, { saleReturnId, isJustSaved: true });
+      await waitForText('Return saved');
     },
   }),
   createScene('cancelled', {

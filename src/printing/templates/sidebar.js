@@ -36,7 +36,7 @@ export const sidebarTemplate = {
 
   styles: `
     .columns { display: flex; gap: 1.2em 2em; }
-    @media print { .columns { min-height: 99vh; } }
+    @media print { .columns:first-child { min-height: 99vh; } }
     aside { flex: none; width: 30%; padding: 1.4em 1.1em; border-top: 0.5em solid ${colors.green}; background: ${colors.greenTint}; }
     aside .muted { margin-top: 0.3em; }
     .logo { display: block; margin-bottom: 0.8em; }

@@ -1,7 +1,8 @@
 import { seedBilling } from './billing';
+import { seedCustomers } from './customers';
 import { seedDoctors } from './doctors';
 import { seedSettings } from './settings';
 import { seedStock } from './stock';
 
 /** The seeders of the demo pharmacy. Each may use the records of those before it. */
-export const SEEDERS = [seedSettings, seedDoctors, seedStock, seedBilling];
+export const SEEDERS = [seedSettings, seedDoctors, seedStock, seedBilling, seedCustomers];

@@ -9,7 +9,7 @@ export const previewCancellation = async (database, { billId }) => {
   const balance = await database.get(
     `SELECT bills.status, bills.customerId,
        bills.paidPaise - coalesce(sum(saleReturns.refundPaise), 0) AS refundPaise,
-       bills.paidPaise + coalesce(sum(saleReturns.creditedPaise), 0) - bills.totalPaise
+       bills.paidPaise + coalesce(sum(max(creditedPaise - excessPaise, 0)), 0) - bills.totalPaise
          AS duesDeltaPaise
      FROM bills LEFT JOIN saleReturns ON saleReturns.billId = bills.id
      WHERE bills.id = ? GROUP BY bills.id`,

@@ -13,6 +13,7 @@ import {
   FormPhoneField,
   FormTextField,
 } from '../../widgets';
+import { useDuplicatePhoneWarning } from '../customers/useDuplicatePhoneWarning';
 
 const PHONE_LIKE_PATTERN = /^[\d+][\d\s-]*$/;
 
@@ -34,6 +35,7 @@ export const NewCustomerSheet = ({ searchText, onCreate, onClose }) => {
       ...parseSearch(searchText),
     },
   });
+  const phoneWarning = useDuplicatePhoneWarning(form.watch('phone'));
   const [save, isSaving] = useFormSubmit(form, async values => {
     const customerId = await saveCustomer(context, values);
     onCreate(await getCustomer(context.database, { customerId }));
@@ -48,7 +50,7 @@ export const NewCustomerSheet = ({ searchText, onCreate, onClose }) => {
     >
       <FormFields form={form}>
         <FormTextField name="name" label={t('common:labels.name')} isRequired />
-        <FormPhoneField name="phone" label={t('common:labels.phone')} />
+        <FormPhoneField name="phone" label={t('common:labels.phone')} warning={phoneWarning} />
         <FormTextField name="address" kind="address" label={t('common:labels.address')} />
         <FormGstinField name="gstin" label={t('common:labels.gstin')} onSubmitEditing={save} />
       </FormFields>

@@ -8,11 +8,11 @@ import { Tag } from './Tag';
 
 const isPresent = text => Boolean(text) || text === 0;
 
-const RowFigures = ({ value, valueCaption, tag }) =>
+const RowFigures = ({ value, valueColor, valueCaption, tag }) =>
   isPresent(value) || valueCaption || tag ? (
     <View style={styles.figures}>
       {isPresent(value) && (
-        <AppText variant="amount" align="right">
+        <AppText variant="amount" color={valueColor} align="right">
           {value}
         </AppText>
       )}
@@ -32,6 +32,7 @@ export const ListRow = ({
   icon,
   leading,
   value,
+  valueColor,
   valueCaption,
   tag,
   trailing,
@@ -63,7 +64,7 @@ export const ListRow = ({
         ) : null}
         {children}
       </View>
-      <RowFigures value={value} valueCaption={valueCaption} tag={tag} />
+      <RowFigures value={value} valueColor={valueColor} valueCaption={valueCaption} tag={tag} />
       {hasChevron ? <AppIcon name="chevron-right" size={22} color="secondaryText" /> : null}
     </>
   );

@@ -1,0 +1,5 @@
+import { CustomerPane } from './detail/CustomerPane';
+
+export const CustomerScreen = ({ route: { params } }) => (
+  <CustomerPane key={params.customerId} customerId={params.customerId} />
+);

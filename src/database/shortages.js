@@ -22,3 +22,11 @@ export const saveShortage = (context, { name, medicineId = null }) =>
     });
     return id;
   });
+
+export const listOpenShortages = database =>
+  database.all('SELECT * FROM shortages WHERE resolvedAt IS NULL ORDER BY createdAt');
+
+export const dismissShortage = (context, { shortageId }) =>
+  runWrite(context, write =>
+    write.commit('shortage.save', { shortages: [{ id: shortageId, resolvedAt: write.now }] })
+  );

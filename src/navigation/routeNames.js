@@ -35,7 +35,7 @@ export const RouteName = {
   SUPPLIERS: 'Suppliers',
   SUPPLIER: 'Supplier', // supplierId
   SUPPLIER_FORM: 'SupplierForm', // supplierId?
-  EXPIRY_RETURNS: 'ExpiryReturns', // supplierId?
+  EXPIRY_RETURNS: 'ExpiryReturns', // supplierId? (null: stock without a supplier), dayCount?
   ORDERS: 'Orders',
   ORDER: 'Order', // orderId
   REORDER_SUGGESTIONS: 'ReorderSuggestions',
@@ -56,6 +56,7 @@ export const RouteName = {
 
   // Reports
   REPORTS: 'Reports',
+  REPORT_LIST: 'ReportList', // list: 'items' | 'bills' | 'unsold', options
   DASHBOARD: 'Dashboard',
   DAY_END: 'DayEnd',
   ACTIVITY: 'Activity',

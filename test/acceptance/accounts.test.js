@@ -25,6 +25,8 @@ const LIST_ROUTES = [
   [RouteName.TABS, { screen: RouteName.INVENTORY }, 'No medicines yet'],
   [RouteName.DOCTORS, undefined, 'No doctors yet'],
   [RouteName.PURCHASES, undefined, 'No purchases yet'],
+  [RouteName.SUPPLIERS, undefined, 'No distributors yet'],
+  [RouteName.ORDERS, undefined, 'No open orders'],
 ];
 
 test('check 1: a new account and store start with ₹0, 0 bills and empty lists', async () => {

@@ -19,4 +19,5 @@ export const ORDER_STATEMENTS = [
     createdBy TEXT NOT NULL,
     resolvedAt INTEGER
   )`,
+  'CREATE INDEX openShortages ON shortages (createdAt) WHERE resolvedAt IS NULL',
 ];

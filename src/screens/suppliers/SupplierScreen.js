@@ -1,0 +1,3 @@
+import { SupplierPane } from './SupplierPane';
+
+export const SupplierScreen = ({ route }) => <SupplierPane supplierId={route.params.supplierId} />;

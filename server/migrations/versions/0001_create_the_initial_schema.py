@@ -423,7 +423,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_medicines_store_id_sort_name",
         "medicines",
-        ["store_id", sa.literal_column('lower(name) COLLATE "C"')],
+        ["store_id", sa.literal_column('lower(name COLLATE "C")')],
         unique=False,
     )
     op.create_table(

@@ -69,7 +69,12 @@ export const scenes = [
     name: 'shortfall',
     start: 'emptyStore',
     arrange: arrangeShortfall,
-    run: device => openSync(device, 'Sold beyond stock'),
+    async run({ press, waitForText, capture }) {
+      await waitForText('sold beyond its stock');
+      await capture('home');
+      await press('Review');
+      await waitForText('Sold beyond stock');
+    },
   },
   {
     name: 'first-download',

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { listBills } from '../../database/bills';
 import { listRecentDailySales } from '../../database/homeSummary';
 import { countMedicines, countStockAlerts } from '../../database/inventory';
+import { useIsOwner } from '../../hooks/useIsOwner';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useStoreProfile } from '../../hooks/useStoreProfile';
@@ -15,6 +16,7 @@ import { StoreSwitcher } from '../accounts/StoreSwitcher';
 import { FirstStockCard } from './FirstStockCard';
 import { RecentBills } from './RecentBills';
 import { SalesCard } from './SalesCard';
+import { ShortfallBanner } from './ShortfallBanner';
 import { StockAlertTiles } from './StockAlertTiles';
 
 const PHONE_BILL_COUNT = 3;
@@ -58,6 +60,7 @@ const CounterActions = ({ navigation }) => {
 export const HomeScreen = ({ navigation }) => {
   const { expiryAlertDays } = useStoreProfile();
   const today = useToday();
+  const isOwner = useIsOwner();
   const isTablet = useIsTablet();
   const billCount = isTablet ? TABLET_BILL_COUNT : PHONE_BILL_COUNT;
   const query = useLiveQuery(
@@ -74,6 +77,7 @@ export const HomeScreen = ({ navigation }) => {
               <SalesCard dailySales={dailySales} isLarge={isTablet} />
               <CounterActions navigation={navigation} />
               <StockAlertTiles {...alerts} expiryAlertDays={expiryAlertDays} />
+              {isOwner && <ShortfallBanner />}
             </Stack>
             <Stack gap="sm" style={isTablet && styles.column}>
               {hasMedicines || recentBills.length > 0 ? (

@@ -1,5 +1,6 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { createFileUri } from '../standIns/files';
+import { CameraControls } from './CameraControls';
 import { ReceiptPicture, SavePdfButton } from './PrintedOutput';
 
 const SWITCH_LABELS = {
@@ -84,6 +85,7 @@ export const DevicePanel = ({ controls }) => {
           {label}
         </label>
       ))}
+      <CameraControls controls={controls} state={state} />
       {notification && (
         <p>
           Notification at {new Date(notification.fireAt).toLocaleString()}: {notification.title}.{' '}

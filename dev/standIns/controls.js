@@ -1,3 +1,5 @@
+import { SAMPLE_BILL } from './scanSamples';
+
 const createInitialState = () => ({
   // Inputs: how the simulated device behaves.
   isOnline: true,
@@ -10,7 +12,7 @@ const createInitialState = () => ({
   pressedNotificationData: null,
   cameraCodes: [],
   cameraText: { lines: [] },
-  photoText: { lines: [] },
+  photoText: SAMPLE_BILL,
   printers: [{ address: '00:11:22:33:44:55', name: 'Counter printer' }],
   isPrinterReachable: true,
 

@@ -21,3 +21,12 @@ export const keepAlphanumerics = text => text.toUpperCase().replace(/[^A-Z0-9]/g
 
 /** Returns a key that is equal for texts that differ only in lookalikes, case or punctuation. */
 export const foldLookalikes = text => replaceLookalikes(keepAlphanumerics(text));
+
+/** Returns the letters and digits that `foldLookalikes` turns into `character`, as one string. */
+export const listLookalikes = character =>
+  keepAlphanumerics(
+    character +
+      Object.keys(DIGIT_BY_LOOKALIKE)
+        .filter(lookalike => DIGIT_BY_LOOKALIKE[lookalike] === character)
+        .join('')
+  );

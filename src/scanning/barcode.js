@@ -115,3 +115,9 @@ export const isBarcodeLike = text => {
   const payload = stripPrefixes(text);
   return /^\d{8,}$/.test(payload) || URL_PATTERN.test(payload) || parseBarcode(text).gtin !== null;
 };
+
+/** Returns the one of a pack's `payloads` that says most: a batch, else a GTIN, else the first. */
+export const chooseFullestPayload = payloads =>
+  payloads.find(payload => parseBarcode(payload).batchNo) ??
+  payloads.find(payload => parseBarcode(payload).gtin) ??
+  payloads[0];

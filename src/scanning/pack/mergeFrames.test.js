@@ -1,4 +1,4 @@
-import { createScanResult } from '../../../test/support/scanResults';
+import { createScanResult } from '../../../dev/standIns/scanResults';
 import { mergePackFrames } from './mergeFrames';
 import { parsePackText } from './parsePackText';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import vectors from '../../../test/fixtures/vectors/pack_text.json';
-import { createScanResult, mapWords } from '../../../test/support/scanResults';
+import { createScanResult, mapWords } from '../../../dev/standIns/scanResults';
 import { parsePackText } from './parsePackText';
 
 const parseLines = textLines => parsePackText(createScanResult(textLines));

@@ -1,0 +1,50 @@
+import { parsePack, splitTrailingPack } from '../../parsing/packs';
+import { createParsedLine } from '../../parsing/parsedBill';
+import { readAmountPaise, readExpiry } from './cellValues';
+import { getItemCell, listItemCells } from './itemCells';
+
+const findLabelledCell = (item, field) =>
+  item.rows.flatMap(row => row.labelledCells).find(cell => cell.field === field);
+
+/** Returns the cells from which each text field of `item`, and its MRP, is read. */
+export const collectTextCells = (item, roles) => {
+  const listCells = field => {
+    const cells = listItemCells(item, roles[field]);
+    return cells.length > 0 ? cells : [findLabelledCell(item, field)].filter(Boolean);
+  };
+  // `New MRP` is blank or zero where the price has not changed.
+  const mrpCell = roles.mrps
+    .map(column => getItemCell(item, column))
+    .find(cell => cell && readAmountPaise(cell.text) !== 0);
+  return {
+    ...Object.fromEntries(
+      ['name', 'manufacturer', 'pack', 'hsn', 'batchNo', 'expiry'].map(field => [
+        field,
+        listCells(field),
+      ])
+    ),
+    mrpPaise: [mrpCell ?? findLabelledCell(item, 'mrp')].filter(Boolean),
+  };
+};
+
+const joinCells = (cells, separator = ' ') => cells.map(cell => cell.text).join(separator) || null;
+
+const trimStrayMarks = text => text?.replace(/^[\s*#'"‘’“”:;,.!-]+|[\s*#"‘“”:;,!-]+$/g, '') || null;
+
+/** Returns a ParsedLine with the fields that `collectTextCells` covers. */
+export const readLineTexts = cells => {
+  const name = trimStrayMarks(joinCells(cells.name));
+  const pack = joinCells(cells.pack) ?? (name && splitTrailingPack(name).pack);
+  return createParsedLine({
+    name,
+    manufacturer: trimStrayMarks(joinCells(cells.manufacturer)),
+    pack,
+    unitsPerPack: parsePack(pack, name ?? '')?.unitsPerPack ?? null,
+    hsn: /\d{4,8}/.exec(joinCells(cells.hsn))?.[0] ?? null,
+    batchNo: trimStrayMarks(joinCells(cells.batchNo, '')?.replace(/\s*\/$/, '')),
+    expiry:
+      cells.expiry.map(cell => readExpiry(cell.text)).find(Boolean) ??
+      readExpiry(joinCells(cells.expiry, '') ?? ''),
+    mrpPaise: readAmountPaise(cells.mrpPaise[0]?.text ?? ''),
+  });
+};

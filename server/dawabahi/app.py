@@ -8,16 +8,19 @@ from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 from starlette.exceptions import HTTPException
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES
 
 from dawabahi.accounts import account_routes, auth_routes, deletion_page
 from dawabahi.core.config import get_settings
 from dawabahi.core.errors import ApiError, ErrorBody, render_api_error
+from dawabahi.exports import routes as export_routes
 from dawabahi.files import routes as file_routes
 from dawabahi.live import routes as live_routes
 from dawabahi.live.hub import LiveHub
 from dawabahi.operations import health
 from dawabahi.operations.error_handlers import render_http_error, render_validation_error
 from dawabahi.operations.logs import RequestLogMiddleware, configure_logging
+from dawabahi.reports import routes as report_routes
 from dawabahi.stores import routes as store_routes
 from dawabahi.sync import routes as sync_routes
 
@@ -31,9 +34,11 @@ ROUTERS = [
     account_routes.router,
     deletion_page.router,
     store_routes.router,
+    export_routes.router,
     file_routes.router,
     live_routes.router,
     sync_routes.router,
+    report_routes.router,
 ]
 
 
@@ -68,7 +73,12 @@ def create_app() -> FastAPI:
     configure_logging(settings.log_level)
     app = create_api()
     # Each middleware wraps those added before it.
-    app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=1)
+    app.add_middleware(
+        GZipMiddleware,
+        minimum_size=MIN_COMPRESSED_BYTES,
+        compresslevel=1,
+        exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, export_routes.WORKBOOK_MEDIA_TYPE),
+    )
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_REQUEST_BYTES)
     app.add_middleware(
         CORSMiddleware,

@@ -13,6 +13,7 @@ PUBLIC = {}
 SIGNED_IN = {"nobody": (401, "invalid_token")}
 MEMBERS = {**SIGNED_IN, "other_owner": (403, "not_a_member")}
 OWNER = {**MEMBERS, "staff": (403, "owner_only")}
+ANY_OWNER = {**SIGNED_IN, "staff": (403, "owner_only")}
 
 
 @dataclass(frozen=True)
@@ -48,6 +49,10 @@ def build_reset_options(store):
     return {"json": {"login": owner.login, "code": owner.recovery_code, "newPassword": PASSWORD}}
 
 
+def build_export_options(_store):
+    return {"params": {"startDate": "2026-04-01", "endDate": "2026-04-30"}}
+
+
 ROUTE_ACCESS = {
     "GET /openapi.json": RouteAccess(PUBLIC),
     "GET /health": RouteAccess(PUBLIC),
@@ -80,6 +85,15 @@ ROUTE_ACCESS = {
         MEMBERS, lambda _: {"files": {"file": encode_image()}}
     ),
     "GET /stores/{store_id}/files/{file_id}": RouteAccess(MEMBERS),
+    "GET /dashboard": RouteAccess(ANY_OWNER),
+    "GET /dashboard/stock": RouteAccess(ANY_OWNER, lambda _: {"params": {"query": "dolo"}}),
+    "GET /stores/{store_id}/exports/summary": RouteAccess(OWNER, build_export_options),
+    "GET /stores/{store_id}/exports/gstr1": RouteAccess(OWNER, build_export_options),
+    "GET /stores/{store_id}/exports/sales-register": RouteAccess(OWNER, build_export_options),
+    "GET /stores/{store_id}/exports/purchase-register": RouteAccess(OWNER, build_export_options),
+    "GET /stores/{store_id}/exports/closing-stock": RouteAccess(OWNER, build_export_options),
+    "GET /stores/{store_id}/exports/data": RouteAccess(OWNER, build_export_options),
+    "GET /stores/{store_id}/exports/data-parts": RouteAccess(OWNER),
     "POST /sync": RouteAccess(MEMBERS, with_sync_params(json={"changes": []})),
     "GET /sync": RouteAccess(MEMBERS, with_sync_params(since=0)),
     "GET /sync/history": RouteAccess(MEMBERS, with_sync_params(until=1)),

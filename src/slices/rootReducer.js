@@ -1,6 +1,7 @@
 import { combineReducers } from '@reduxjs/toolkit';
 
 import { cartsReducer } from './carts';
+import { dashboardsReducer } from './dashboards';
 import { purchaseDraftsReducer } from './purchaseDrafts';
 import { sessionReducer } from './session';
 import { settingsReducer } from './settings';
@@ -8,6 +9,7 @@ import { syncStatusReducer } from './syncStatus';
 
 export const rootReducer = combineReducers({
   carts: cartsReducer,
+  dashboards: dashboardsReducer,
   purchaseDrafts: purchaseDraftsReducer,
   session: sessionReducer,
   settings: settingsReducer,

@@ -1,8 +1,9 @@
 from datetime import date
+from uuid import UUID
 
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, mapped_column
 
-from dawabahi.core.models import Authored, Editable, SyncedRecord, create_sync_constraints
+from dawabahi.core.models import Authored, Base, Editable, SyncedRecord, create_sync_constraints
 
 
 class DayClosing(Authored, Editable, SyncedRecord):
@@ -23,3 +24,27 @@ class CashPayout(Authored, SyncedRecord):
     amount_paise: Mapped[int]
     note: Mapped[str]
     business_date: Mapped[date]
+
+
+class StockAlert(Base):
+    """A medicine that is low or expiring. Derived from its batches; devices do not download it."""
+
+    __tablename__ = "stock_alerts"
+
+    store_id: Mapped[UUID] = mapped_column(primary_key=True)
+    medicine_id: Mapped[UUID] = mapped_column(primary_key=True)
+    is_low: Mapped[bool]
+    is_expiring: Mapped[bool]
+
+
+class StockAlertSummary(Base):
+    """Counts a store's `StockAlert` rows, and records the inputs that they were computed from."""
+
+    __tablename__ = "stock_alert_summaries"
+
+    store_id: Mapped[UUID] = mapped_column(primary_key=True)
+    sequence: Mapped[int | None]
+    business_date: Mapped[date | None]
+    expiry_alert_days: Mapped[int | None]
+    low_stock_count: Mapped[int] = mapped_column(server_default="0")
+    expiring_count: Mapped[int] = mapped_column(server_default="0")

@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import text, true
+from sqlalchemy import Index, text, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dawabahi.core.models import (
@@ -15,7 +15,10 @@ from dawabahi.core.models import (
 
 class Medicine(Editable, SyncedRecord):
     __tablename__ = "medicines"
-    __table_args__ = create_sync_constraints(preferred_supplier_id="suppliers")
+    __table_args__ = (
+        *create_sync_constraints(preferred_supplier_id="suppliers"),
+        Index("ix_medicines_store_id_sort_name", "store_id", text('lower(name COLLATE "C")')),
+    )
 
     name: Mapped[str]
     manufacturer: Mapped[str | None]

@@ -6,13 +6,13 @@ import { formatCalendarDate } from '../../localization';
 import { useServices } from '../../services';
 import { FilterChips } from '../../widgets';
 
-/** Chooses one business date, or null for all bills. */
-export const BillDateFilter = ({ date, today, onChange }) => {
+/** Chooses one business date, or null for all bills unless `isDateRequired`. */
+export const BillDateFilter = ({ date, today, isDateRequired, onChange }) => {
   const { t } = useTranslation('billing');
   const { DatePicker } = useServices();
   const [isPicking, setIsPicking] = useState(false);
   const presetDates = { all: null, today, yesterday: addDays(today, -1) };
-  const presets = Object.keys(presetDates);
+  const presets = Object.keys(presetDates).filter(preset => !isDateRequired || preset !== 'all');
   const selectedPreset = presets.find(preset => presetDates[preset] === date);
   const options = [
     ...presets.map(preset => ({ value: preset, label: t(`common:labels.${preset}`) })),

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { listBills } from '../../database/bills';
-import { listRecentDailySales } from '../../database/homeSummary';
-import { countMedicines, countStockAlerts } from '../../database/inventory';
+import { getHomeSummary } from '../../database/homeSummary';
 import { useIsOwner } from '../../hooks/useIsOwner';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useReportPrecomputation } from '../../hooks/useReportPrecomputation';
 import { useStoreProfile } from '../../hooks/useStoreProfile';
 import { useToday } from '../../hooks/useToday';
 import { RouteName } from '../../navigation/routeNames';
@@ -21,13 +20,6 @@ import { StockAlertTiles } from './StockAlertTiles';
 
 const PHONE_BILL_COUNT = 3;
 const TABLET_BILL_COUNT = 7;
-
-const loadHome = async (database, { today, expiryAlertDays, billCount }) => ({
-  dailySales: await listRecentDailySales(database, { today }),
-  alerts: await countStockAlerts(database, { today, expiryAlertDays }),
-  recentBills: await listBills(database, { limit: billCount, offset: 0 }),
-  hasMedicines: (await countMedicines(database)) > 0,
-});
 
 const CounterActions = ({ navigation }) => {
   const { t } = useTranslation('home');
@@ -64,9 +56,10 @@ export const HomeScreen = ({ navigation }) => {
   const isTablet = useIsTablet();
   const billCount = isTablet ? TABLET_BILL_COUNT : PHONE_BILL_COUNT;
   const query = useLiveQuery(
-    database => loadHome(database, { today, expiryAlertDays, billCount }),
+    database => getHomeSummary(database, { today, expiryAlertDays, billCount }),
     [today, expiryAlertDays, billCount]
   );
+  useReportPrecomputation();
 
   return (
     <Screen titleContent={<StoreSwitcher />}>

@@ -3,10 +3,10 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { postAccountDeletion } from '../../../api/accountApi';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { useAsyncQuery } from '../../../hooks/useAsyncQuery';
 import { useSessionActions } from '../../../hooks/useSessionActions';
 import { selectSession, storeFileRemoved } from '../../../slices/session';
 import { AppText, Banner } from '../../../widgets';
-import { useAsyncQuery } from '../useAsyncQuery';
 import { useUnsentChangeCounter } from '../useUnsentChangeCounter';
 
 import { PasswordSheet } from './PasswordSheet';

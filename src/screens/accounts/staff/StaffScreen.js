@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getStoreAccess } from '../../../api/storeApi';
 import { useApi } from '../../../hooks/useApi';
+import { useAsyncQuery } from '../../../hooks/useAsyncQuery';
 import { useIsOwner } from '../../../hooks/useIsOwner';
 import { useLiveMessages } from '../../../hooks/useLiveMessages';
 import { useStoreContext } from '../../../hooks/useStoreContext';
@@ -16,7 +17,6 @@ import {
   ScrollBody,
   SectionHeading,
 } from '../../../widgets';
-import { useAsyncQuery } from '../useAsyncQuery';
 
 import { DeviceRow, InviteRow, MemberRow } from './accessRows';
 import { InviteSheet } from './InviteSheet';

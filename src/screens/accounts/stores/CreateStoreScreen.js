@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
+import { useAsyncQuery } from '../../../hooks/useAsyncQuery';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { RouteName } from '../../../navigation/routeNames';
 import { selectStores } from '../../../slices/session';
@@ -17,7 +18,6 @@ import {
   Screen,
   ScrollBody,
 } from '../../../widgets';
-import { useAsyncQuery } from '../useAsyncQuery';
 import { useUnsentChangeCounter } from '../useUnsentChangeCounter';
 
 import { getLogoUri, LogoPicker } from './LogoPicker';

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { formatDayAndMonth, formatMoney, formatQuantity, joinDetails } from '../../../localization';
+import { RouteName } from '../../../navigation/routeNames';
+import { ListRow } from '../../../widgets';
+import { formatRupees, getMarginFigures } from '../reportFormats';
+
+// From this amount, paise are noise in a list of totals.
+const MIN_ROUNDED_PAISE = 1000_00;
+
+const formatListAmount = amountPaise =>
+  (Math.abs(amountPaise) < MIN_ROUNDED_PAISE ? formatMoney : formatRupees)(amountPaise);
+
+const MedicineLinkRow = ({ medicine, ...props }) => {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      title={medicine.name}
+      onPress={() => navigation.navigate(RouteName.MEDICINE, { medicineId: medicine.id })}
+      {...props}
+    />
+  );
+};
+
+/** A `listItemSales` row. Its figure is the one that the list is ranked by. */
+export const ItemSalesRow = ({ item, options: { ranking } }) => {
+  const { t } = useTranslation('reports');
+  const quantityText = formatQuantity(item.quantity, item);
+  const salesText = formatRupees(item.grossPaise);
+  return ranking === 'sales' ? (
+    <MedicineLinkRow medicine={item} subtitle={quantityText} value={salesText} />
+  ) : (
+    <MedicineLinkRow
+      medicine={item}
+      subtitle={joinDetails(quantityText, t('items.sales', { amount: salesText }))}
+      {...getMarginFigures(item, formatListAmount)}
+    />
+  );
+};
+
+/** A `listBillMargins` row. */
+export const BillMarginRow = ({ item: bill }) => {
+  const { t } = useTranslation('reports');
+  const navigation = useNavigation();
+  const amount = formatRupees(bill.salesPaise);
+  return (
+    <ListRow
+      title={bill.number}
+      subtitle={joinDetails(
+        formatDayAndMonth(bill.createdAt),
+        bill.buyerName,
+        t(bill.returnedPaise > 0 ? 'bills.afterReturns' : 'items.sales', { amount })
+      )}
+      {...getMarginFigures(bill, formatListAmount)}
+      onPress={() => navigation.navigate(RouteName.INVOICE, { billId: bill.id })}
+    />
+  );
+};
+
+/** A `listUnsoldStock` row. */
+export const UnsoldStockRow = ({ item }) => {
+  const { t } = useTranslation('reports');
+  return (
+    <MedicineLinkRow
+      medicine={item}
+      subtitle={joinDetails(
+        formatQuantity(item.quantity, item),
+        item.expiry && t('unsold.expiry', { expiry: item.expiry })
+      )}
+      value={formatRupees(item.mrpPaise)}
+      valueCaption={
+        item.costPaise === null
+          ? t('margin.unknown')
+          : t('unsold.cost', { amount: formatRupees(item.costPaise) })
+      }
+    />
+  );
+};

@@ -33,6 +33,7 @@ def upgrade() -> None:
         "cash_payouts",
         ["store_id", "sequence"],
         unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.create_table(
         "customers",
@@ -54,7 +55,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_customers")),
     )
     op.create_index(
-        op.f("ix_customers_store_id_sequence"), "customers", ["store_id", "sequence"], unique=False
+        op.f("ix_customers_store_id_sequence"),
+        "customers",
+        ["store_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.create_table(
         "day_closings",
@@ -77,6 +82,7 @@ def upgrade() -> None:
         "day_closings",
         ["store_id", "sequence"],
         unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.create_table(
         "doctors",
@@ -94,7 +100,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_doctors")),
     )
     op.create_index(
-        op.f("ix_doctors_store_id_sequence"), "doctors", ["store_id", "sequence"], unique=False
+        op.f("ix_doctors_store_id_sequence"),
+        "doctors",
+        ["store_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.create_table(
         "members",
@@ -108,7 +118,11 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_members_id"), "members", ["id"], unique=False)
     op.create_index(
-        op.f("ix_members_store_id_sequence"), "members", ["store_id", "sequence"], unique=False
+        op.f("ix_members_store_id_sequence"),
+        "members",
+        ["store_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.create_table(
         "outbox_mails",
@@ -183,7 +197,11 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_stores_gstin"), "stores", ["gstin"], unique=False)
     op.create_index(
-        op.f("ix_stores_store_id_sequence"), "stores", ["store_id", "sequence"], unique=False
+        op.f("ix_stores_store_id_sequence"),
+        "stores",
+        ["store_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.create_table(
         "suppliers",
@@ -203,7 +221,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_suppliers")),
     )
     op.create_index(
-        op.f("ix_suppliers_store_id_sequence"), "suppliers", ["store_id", "sequence"], unique=False
+        op.f("ix_suppliers_store_id_sequence"),
+        "suppliers",
+        ["store_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.create_table(
         "users",
@@ -248,6 +270,7 @@ def upgrade() -> None:
         "appointments",
         ["store_id", "sequence"],
         unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.create_table(
         "auth_sessions",
@@ -310,9 +333,14 @@ def upgrade() -> None:
         "bills",
         ["store_id", "business_date"],
         unique=False,
+        postgresql_where=sa.text("business_date IS NOT NULL"),
     )
     op.create_index(
-        op.f("ix_bills_store_id_sequence"), "bills", ["store_id", "sequence"], unique=False
+        op.f("ix_bills_store_id_sequence"),
+        "bills",
+        ["store_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.create_table(
         "devices",
@@ -353,12 +381,14 @@ def upgrade() -> None:
         "dues_entries",
         ["store_id", "sequence"],
         unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_dues_entries_store_id_source_id"),
         "dues_entries",
         ["store_id", "source_id"],
         unique=False,
+        postgresql_where=sa.text("source_id IS NOT NULL"),
     )
     op.create_table(
         "files",
@@ -418,13 +448,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_medicines")),
     )
     op.create_index(
-        op.f("ix_medicines_store_id_sequence"), "medicines", ["store_id", "sequence"], unique=False
+        op.f("ix_medicines_store_id_sequence"),
+        "medicines",
+        ["store_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.create_index(
         "ix_medicines_store_id_sort_name",
         "medicines",
         ["store_id", sa.literal_column('lower(name COLLATE "C")')],
         unique=False,
+        postgresql_where=sa.text("name IS NOT NULL"),
     )
     op.create_table(
         "payments",
@@ -448,7 +483,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_payments")),
     )
     op.create_index(
-        op.f("ix_payments_store_id_sequence"), "payments", ["store_id", "sequence"], unique=False
+        op.f("ix_payments_store_id_sequence"),
+        "payments",
+        ["store_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.create_table(
         "purchases",
@@ -482,7 +521,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_purchases")),
     )
     op.create_index(
-        op.f("ix_purchases_store_id_sequence"), "purchases", ["store_id", "sequence"], unique=False
+        op.f("ix_purchases_store_id_sequence"),
+        "purchases",
+        ["store_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.create_table(
         "supplier_column_mappings",
@@ -506,6 +549,7 @@ def upgrade() -> None:
         "supplier_column_mappings",
         ["store_id", "sequence"],
         unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.create_table(
         "supplier_payments",
@@ -533,6 +577,7 @@ def upgrade() -> None:
         "supplier_payments",
         ["store_id", "sequence"],
         unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.create_table(
         "supplier_returns",
@@ -559,6 +604,7 @@ def upgrade() -> None:
         "supplier_returns",
         ["store_id", "sequence"],
         unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.create_table(
         "barcodes",
@@ -578,7 +624,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_barcodes")),
     )
     op.create_index(
-        op.f("ix_barcodes_store_id_sequence"), "barcodes", ["store_id", "sequence"], unique=False
+        op.f("ix_barcodes_store_id_sequence"),
+        "barcodes",
+        ["store_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.create_table(
         "batches",
@@ -615,13 +665,25 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_batches")),
     )
     op.create_index(
+        "ix_batches_empty",
+        "batches",
+        ["store_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("quantity = 0"),
+    )
+    op.create_index(
         op.f("ix_batches_store_id_medicine_id"),
         "batches",
         ["store_id", "medicine_id"],
         unique=False,
+        postgresql_where=sa.text("medicine_id IS NOT NULL"),
     )
     op.create_index(
-        op.f("ix_batches_store_id_sequence"), "batches", ["store_id", "sequence"], unique=False
+        op.f("ix_batches_store_id_sequence"),
+        "batches",
+        ["store_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.create_table(
         "orders",
@@ -649,7 +711,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_orders")),
     )
     op.create_index(
-        op.f("ix_orders_store_id_sequence"), "orders", ["store_id", "sequence"], unique=False
+        op.f("ix_orders_store_id_sequence"),
+        "orders",
+        ["store_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.create_table(
         "sale_returns",
@@ -682,18 +748,21 @@ def upgrade() -> None:
         "sale_returns",
         ["store_id", "bill_id"],
         unique=False,
+        postgresql_where=sa.text("bill_id IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_sale_returns_store_id_business_date"),
         "sale_returns",
         ["store_id", "business_date"],
         unique=False,
+        postgresql_where=sa.text("business_date IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_sale_returns_store_id_sequence"),
         "sale_returns",
         ["store_id", "sequence"],
         unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.create_table(
         "shortages",
@@ -715,7 +784,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_shortages")),
     )
     op.create_index(
-        op.f("ix_shortages_store_id_sequence"), "shortages", ["store_id", "sequence"], unique=False
+        op.f("ix_shortages_store_id_sequence"),
+        "shortages",
+        ["store_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.create_table(
         "supplier_item_aliases",
@@ -744,6 +817,7 @@ def upgrade() -> None:
         "supplier_item_aliases",
         ["store_id", "sequence"],
         unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.create_table(
         "bill_lines",
@@ -790,13 +864,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_bill_lines")),
     )
     op.create_index(
-        op.f("ix_bill_lines_store_id_bill_id"), "bill_lines", ["store_id", "bill_id"], unique=False
+        op.f("ix_bill_lines_store_id_bill_id"),
+        "bill_lines",
+        ["store_id", "bill_id"],
+        unique=False,
+        postgresql_where=sa.text("bill_id IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_bill_lines_store_id_sequence"),
         "bill_lines",
         ["store_id", "sequence"],
         unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.create_table(
         "price_changes",
@@ -820,6 +899,7 @@ def upgrade() -> None:
         "price_changes",
         ["store_id", "sequence"],
         unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.create_table(
         "stock_adjustments",
@@ -857,6 +937,7 @@ def upgrade() -> None:
         "stock_adjustments",
         ["store_id", "sequence"],
         unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.create_table(
         "stock_movements",
@@ -881,18 +962,21 @@ def upgrade() -> None:
         "stock_movements",
         ["store_id", "batch_id"],
         unique=False,
+        postgresql_where=sa.text("batch_id IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_stock_movements_store_id_sequence"),
         "stock_movements",
         ["store_id", "sequence"],
         unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_stock_movements_store_id_source_id"),
         "stock_movements",
         ["store_id", "source_id"],
         unique=False,
+        postgresql_where=sa.text("source_id IS NOT NULL"),
     )
     op.create_table(
         "sale_return_lines",
@@ -924,87 +1008,214 @@ def upgrade() -> None:
         "sale_return_lines",
         ["store_id", "sale_return_id"],
         unique=False,
+        postgresql_where=sa.text("sale_return_id IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_sale_return_lines_store_id_sequence"),
         "sale_return_lines",
         ["store_id", "sequence"],
         unique=False,
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
 
 
 def downgrade() -> None:
-    op.drop_index(op.f("ix_sale_return_lines_store_id_sequence"), table_name="sale_return_lines")
     op.drop_index(
-        op.f("ix_sale_return_lines_store_id_sale_return_id"), table_name="sale_return_lines"
+        op.f("ix_sale_return_lines_store_id_sequence"),
+        table_name="sale_return_lines",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_sale_return_lines_store_id_sale_return_id"),
+        table_name="sale_return_lines",
+        postgresql_where=sa.text("sale_return_id IS NOT NULL"),
     )
     op.drop_table("sale_return_lines")
-    op.drop_index(op.f("ix_stock_movements_store_id_source_id"), table_name="stock_movements")
-    op.drop_index(op.f("ix_stock_movements_store_id_sequence"), table_name="stock_movements")
-    op.drop_index(op.f("ix_stock_movements_store_id_batch_id"), table_name="stock_movements")
+    op.drop_index(
+        op.f("ix_stock_movements_store_id_source_id"),
+        table_name="stock_movements",
+        postgresql_where=sa.text("source_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_stock_movements_store_id_sequence"),
+        table_name="stock_movements",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_stock_movements_store_id_batch_id"),
+        table_name="stock_movements",
+        postgresql_where=sa.text("batch_id IS NOT NULL"),
+    )
     op.drop_table("stock_movements")
-    op.drop_index(op.f("ix_stock_adjustments_store_id_sequence"), table_name="stock_adjustments")
+    op.drop_index(
+        op.f("ix_stock_adjustments_store_id_sequence"),
+        table_name="stock_adjustments",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
+    )
     op.drop_index(
         op.f("ix_stock_adjustments_store_id_batch_id"),
         table_name="stock_adjustments",
         postgresql_where=sa.text("kind = 'count'"),
     )
     op.drop_table("stock_adjustments")
-    op.drop_index(op.f("ix_price_changes_store_id_sequence"), table_name="price_changes")
+    op.drop_index(
+        op.f("ix_price_changes_store_id_sequence"),
+        table_name="price_changes",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
+    )
     op.drop_table("price_changes")
-    op.drop_index(op.f("ix_bill_lines_store_id_sequence"), table_name="bill_lines")
-    op.drop_index(op.f("ix_bill_lines_store_id_bill_id"), table_name="bill_lines")
+    op.drop_index(
+        op.f("ix_bill_lines_store_id_sequence"),
+        table_name="bill_lines",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_bill_lines_store_id_bill_id"),
+        table_name="bill_lines",
+        postgresql_where=sa.text("bill_id IS NOT NULL"),
+    )
     op.drop_table("bill_lines")
     op.drop_index(
-        op.f("ix_supplier_item_aliases_store_id_sequence"), table_name="supplier_item_aliases"
+        op.f("ix_supplier_item_aliases_store_id_sequence"),
+        table_name="supplier_item_aliases",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.drop_table("supplier_item_aliases")
-    op.drop_index(op.f("ix_shortages_store_id_sequence"), table_name="shortages")
+    op.drop_index(
+        op.f("ix_shortages_store_id_sequence"),
+        table_name="shortages",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
+    )
     op.drop_table("shortages")
-    op.drop_index(op.f("ix_sale_returns_store_id_sequence"), table_name="sale_returns")
-    op.drop_index(op.f("ix_sale_returns_store_id_business_date"), table_name="sale_returns")
-    op.drop_index(op.f("ix_sale_returns_store_id_bill_id"), table_name="sale_returns")
+    op.drop_index(
+        op.f("ix_sale_returns_store_id_sequence"),
+        table_name="sale_returns",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_sale_returns_store_id_business_date"),
+        table_name="sale_returns",
+        postgresql_where=sa.text("business_date IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_sale_returns_store_id_bill_id"),
+        table_name="sale_returns",
+        postgresql_where=sa.text("bill_id IS NOT NULL"),
+    )
     op.drop_table("sale_returns")
-    op.drop_index(op.f("ix_orders_store_id_sequence"), table_name="orders")
+    op.drop_index(
+        op.f("ix_orders_store_id_sequence"),
+        table_name="orders",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
+    )
     op.drop_table("orders")
-    op.drop_index(op.f("ix_batches_store_id_sequence"), table_name="batches")
-    op.drop_index(op.f("ix_batches_store_id_medicine_id"), table_name="batches")
+    op.drop_index(
+        op.f("ix_batches_store_id_sequence"),
+        table_name="batches",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_batches_store_id_medicine_id"),
+        table_name="batches",
+        postgresql_where=sa.text("medicine_id IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_batches_empty", table_name="batches", postgresql_where=sa.text("quantity = 0")
+    )
     op.drop_table("batches")
-    op.drop_index(op.f("ix_barcodes_store_id_sequence"), table_name="barcodes")
+    op.drop_index(
+        op.f("ix_barcodes_store_id_sequence"),
+        table_name="barcodes",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
+    )
     op.drop_table("barcodes")
-    op.drop_index(op.f("ix_supplier_returns_store_id_sequence"), table_name="supplier_returns")
+    op.drop_index(
+        op.f("ix_supplier_returns_store_id_sequence"),
+        table_name="supplier_returns",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
+    )
     op.drop_table("supplier_returns")
-    op.drop_index(op.f("ix_supplier_payments_store_id_sequence"), table_name="supplier_payments")
+    op.drop_index(
+        op.f("ix_supplier_payments_store_id_sequence"),
+        table_name="supplier_payments",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
+    )
     op.drop_table("supplier_payments")
     op.drop_index(
-        op.f("ix_supplier_column_mappings_store_id_sequence"), table_name="supplier_column_mappings"
+        op.f("ix_supplier_column_mappings_store_id_sequence"),
+        table_name="supplier_column_mappings",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
     )
     op.drop_table("supplier_column_mappings")
-    op.drop_index(op.f("ix_purchases_store_id_sequence"), table_name="purchases")
+    op.drop_index(
+        op.f("ix_purchases_store_id_sequence"),
+        table_name="purchases",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
+    )
     op.drop_table("purchases")
-    op.drop_index(op.f("ix_payments_store_id_sequence"), table_name="payments")
+    op.drop_index(
+        op.f("ix_payments_store_id_sequence"),
+        table_name="payments",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
+    )
     op.drop_table("payments")
-    op.drop_index("ix_medicines_store_id_sort_name", table_name="medicines")
-    op.drop_index(op.f("ix_medicines_store_id_sequence"), table_name="medicines")
+    op.drop_index(
+        "ix_medicines_store_id_sort_name",
+        table_name="medicines",
+        postgresql_where=sa.text("name IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_medicines_store_id_sequence"),
+        table_name="medicines",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
+    )
     op.drop_table("medicines")
     op.drop_index(op.f("ix_invites_code_hash"), table_name="invites")
     op.drop_table("invites")
     op.drop_table("files")
-    op.drop_index(op.f("ix_dues_entries_store_id_source_id"), table_name="dues_entries")
-    op.drop_index(op.f("ix_dues_entries_store_id_sequence"), table_name="dues_entries")
+    op.drop_index(
+        op.f("ix_dues_entries_store_id_source_id"),
+        table_name="dues_entries",
+        postgresql_where=sa.text("source_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_dues_entries_store_id_sequence"),
+        table_name="dues_entries",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
+    )
     op.drop_table("dues_entries")
     op.drop_table("devices")
-    op.drop_index(op.f("ix_bills_store_id_sequence"), table_name="bills")
-    op.drop_index(op.f("ix_bills_store_id_business_date"), table_name="bills")
+    op.drop_index(
+        op.f("ix_bills_store_id_sequence"),
+        table_name="bills",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_bills_store_id_business_date"),
+        table_name="bills",
+        postgresql_where=sa.text("business_date IS NOT NULL"),
+    )
     op.drop_table("bills")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
-    op.drop_index(op.f("ix_appointments_store_id_sequence"), table_name="appointments")
+    op.drop_index(
+        op.f("ix_appointments_store_id_sequence"),
+        table_name="appointments",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
+    )
     op.drop_table("appointments")
     op.drop_table("users")
-    op.drop_index(op.f("ix_suppliers_store_id_sequence"), table_name="suppliers")
+    op.drop_index(
+        op.f("ix_suppliers_store_id_sequence"),
+        table_name="suppliers",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
+    )
     op.drop_table("suppliers")
-    op.drop_index(op.f("ix_stores_store_id_sequence"), table_name="stores")
+    op.drop_index(
+        op.f("ix_stores_store_id_sequence"),
+        table_name="stores",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_stores_gstin"), table_name="stores")
     op.drop_table("stores")
     op.drop_table("store_counters")
@@ -1013,15 +1224,35 @@ def downgrade() -> None:
     op.drop_table("rate_limit_counters")
     op.drop_index(op.f("ix_outbox_mails_next_attempt_at"), table_name="outbox_mails")
     op.drop_table("outbox_mails")
-    op.drop_index(op.f("ix_members_store_id_sequence"), table_name="members")
+    op.drop_index(
+        op.f("ix_members_store_id_sequence"),
+        table_name="members",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_members_id"), table_name="members")
     op.drop_table("members")
-    op.drop_index(op.f("ix_doctors_store_id_sequence"), table_name="doctors")
+    op.drop_index(
+        op.f("ix_doctors_store_id_sequence"),
+        table_name="doctors",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
+    )
     op.drop_table("doctors")
-    op.drop_index(op.f("ix_day_closings_store_id_sequence"), table_name="day_closings")
+    op.drop_index(
+        op.f("ix_day_closings_store_id_sequence"),
+        table_name="day_closings",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
+    )
     op.drop_table("day_closings")
-    op.drop_index(op.f("ix_customers_store_id_sequence"), table_name="customers")
+    op.drop_index(
+        op.f("ix_customers_store_id_sequence"),
+        table_name="customers",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
+    )
     op.drop_table("customers")
-    op.drop_index(op.f("ix_cash_payouts_store_id_sequence"), table_name="cash_payouts")
+    op.drop_index(
+        op.f("ix_cash_payouts_store_id_sequence"),
+        table_name="cash_payouts",
+        postgresql_where=sa.text("sequence IS NOT NULL"),
+    )
     op.drop_table("cash_payouts")
     op.drop_table("applied_changes")

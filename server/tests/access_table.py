@@ -112,6 +112,8 @@ CHANGE_ACCESS = {
     "customer.save": MEMBERS,
     "day_closing.save": MEMBERS,
     "doctor.save": MEMBERS,
+    "import.customers": OWNER,
+    "import.stock": OWNER,
     "medicine.bulk_update": OWNER,
     "medicine.save": MEMBERS,
     "order.save": OWNER,

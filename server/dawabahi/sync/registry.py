@@ -2,6 +2,7 @@ from dawabahi.billing.changes import BILL_CHANGE_TYPES
 from dawabahi.billing.return_changes import RETURN_CHANGE_TYPES
 from dawabahi.customers.changes import CUSTOMER_CHANGE_TYPES
 from dawabahi.doctors.changes import DOCTOR_CHANGE_TYPES
+from dawabahi.importing.changes import IMPORT_CHANGE_TYPES
 from dawabahi.orders.changes import ORDER_CHANGE_TYPES
 from dawabahi.purchases.changes import PURCHASE_CHANGE_TYPES
 from dawabahi.purchases.supplier_changes import SUPPLIER_CHANGE_TYPES
@@ -15,6 +16,7 @@ CHANGE_TYPES = {
         *BILL_CHANGE_TYPES,
         *CUSTOMER_CHANGE_TYPES,
         *DOCTOR_CHANGE_TYPES,
+        *IMPORT_CHANGE_TYPES,
         *ORDER_CHANGE_TYPES,
         *PURCHASE_CHANGE_TYPES,
         *REPORT_CHANGE_TYPES,

@@ -1,0 +1,60 @@
+// Turns spreadsheet spellings into the text that the parsers in src/parsing expect.
+import { isBlankDate } from '../parsing/dates';
+
+const NON_PRINTING_PATTERN = /[^!-~\u00a1-\u200a\u200c-\ufefe\uff00-\uffff]+|\s+/g;
+const TEXT_GUARD_PATTERN = /^="(.*)"$|^'(.*)$/;
+const PLACEHOLDER_PATTERN = /^(?:[\s.*_–—-]*|N\.?\/?A\.?|NULL|NONE|-BLANK-)$/i;
+const NEGATIVE_PATTERN = /^\((.+)\)$|^(.*\d)-$|^[−–] ?(.+)$/;
+const SPACE_GROUPING_PATTERN = /(\d) (?=\d{2,3}\b)/g;
+const DOT_GROUPING_PATTERN = /^\d{1,3}(?:\.\d{3})+,\d{1,2}$/;
+
+// Day 0 of the spreadsheet calendar, for dates after February 1900.
+const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
+const DAY_MS = 24 * 60 * 60 * 1000;
+// 2009 to 2050. `42028` is April 2028 without its leading zero, and not a day in 2015.
+const SERIAL_PATTERN = /^(?!\d20\d\d$)(?:4\d|5[0-4])\d{3}(?:\.\d+)?$/;
+const ZERO_DATE_PATTERN = /\b(?:1899|1900)\b/;
+
+/** Returns a cell without padding, control characters or a guard such as `="00123"`. */
+export const cleanCell = cell =>
+  cell
+    ? cell
+        .replace(NON_PRINTING_PATTERN, ' ')
+        .replace(/ {2,}/g, ' ')
+        .trim()
+        .replace(TEXT_GUARD_PATTERN, '$1$2')
+    : '';
+
+export const isFilledCell = cell => cleanCell(cell) !== '';
+
+/** Returns the mapped cells as `{field: text}`. A placeholder such as `-` or `N/A` becomes ''. */
+export const pickFieldTexts = (cells, columnIndexes) => {
+  const texts = {};
+  for (const field of Object.keys(columnIndexes)) {
+    const text = cleanCell(cells[columnIndexes[field]]);
+    texts[field] = PLACEHOLDER_PATTERN.test(text) ? '' : text;
+  }
+  return texts;
+};
+
+/** Rewrites `(3)`, `3-`, `1 040.00` and `1.040,00` as plain decimals. */
+export const normalizeNumberText = text =>
+  DOT_GROUPING_PATTERN.test(text)
+    ? text.replace(/\./g, '')
+    : text.replace(NEGATIVE_PATTERN, '-$1$2$3').replace(SPACE_GROUPING_PATTERN, '$1,');
+
+/** Rewrites a date serial or a date that lost its leading zero, and returns '' for "no date". */
+export const normalizeDateText = text => {
+  if (isBlankDate(text) || ZERO_DATE_PATTERN.test(text)) {
+    return '';
+  }
+  if (SERIAL_PATTERN.test(text)) {
+    return new Date(SERIAL_EPOCH_MS + Math.floor(text) * DAY_MS).toISOString().slice(0, 10);
+  }
+  return /^(?:\d{3}|\d{5})$/.test(text) ? `0${text}` : text;
+};
+
+/** Returns the letters that a spreadsheet shows above the column at `columnIndex`. */
+export const getColumnLetters = columnIndex =>
+  (columnIndex >= 26 ? getColumnLetters(Math.floor(columnIndex / 26) - 1) : '') +
+  String.fromCharCode('A'.charCodeAt(0) + (columnIndex % 26));

@@ -1,0 +1,33 @@
+import Papa from 'papaparse';
+
+import { RuleError } from '../domain/errors';
+
+import { MAX_ROW_COUNT } from './limits';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const SAMPLE_LENGTH = 20_000;
+
+// Papa's own guess prefers rows of equal length, which title rows and H/D/F rows do not have.
+const detectDelimiter = text => {
+  const unquotedSample = text.slice(0, SAMPLE_LENGTH).replace(/"[^"\n]*"/g, '');
+  const counts = DELIMITERS.map(delimiter => unquotedSample.split(delimiter).length);
+  return DELIMITERS[counts.indexOf(Math.max(...counts))];
+};
+
+/** Returns up to `MAX_ROW_COUNT` + 1 rows of CSV `text`. Empty rows stay, to keep row numbers. */
+export const parseDelimitedText = text => {
+  const delimiter = detectDelimiter(text);
+  // Papa recognises one line ending per file, and a quote only directly after the delimiter.
+  const normalizedText = text
+    .replace(/\r*\n|\r/g, '\n')
+    .replace(new RegExp(`([\\n${delimiter}]) +"`, 'g'), '$1"');
+  const { data, errors } = Papa.parse(normalizedText, {
+    delimiter,
+    newline: '\n',
+    preview: MAX_ROW_COUNT + 1,
+  });
+  if (errors.length > 0) {
+    throw new RuleError('importing:errors.unclosedQuote', { rowNumber: errors[0].row + 1 });
+  }
+  return data;
+};

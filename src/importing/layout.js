@@ -1,0 +1,108 @@
+import { mapFileHeaders } from '../parsing/fileHeaders';
+import { parseExpiry } from '../parsing/dates';
+
+import { cleanCell, isFilledCell } from './cells';
+import { listFields } from './fields';
+
+/**
+ * Where the records of a file are, and what its columns mean.
+ *
+ * @typedef {object} Layout
+ * @property {import('./fields').FileKind} fileKind
+ * @property {import('./tableFile').Sheet} sheet
+ * @property {number} firstRowIndex The first row below the header.
+ * @property {string[]} headers Empty if the file has no header row.
+ * @property {Record<string, number>} columnIndexes By field.
+ * @property {string} [recordTag] The first cell of every record, in a file without a header.
+ * @property {'dayFirst'|'monthFirst'} [dateOrder] The user's choice, where the dates leave a doubt.
+ */
+
+const MAX_HEADER_ROW_INDEX = 60;
+const SAMPLE_ROW_COUNT = 100;
+const NUMBER_PATTERN = /^[\d.,-]+$/;
+
+export const hasTag = (cells, tag) => cleanCell(cells[0]).toUpperCase() === tag;
+
+/** Returns up to `SAMPLE_ROW_COUNT` rows with several cells, spread evenly below the header. */
+export const listSampleRows = ({ sheet, firstRowIndex, recordTag }) => {
+  const stride = Math.max(Math.ceil((sheet.rows.length - firstRowIndex) / SAMPLE_ROW_COUNT), 1);
+  const rows = [];
+  for (let startIndex = firstRowIndex; startIndex < sheet.rows.length; startIndex += stride) {
+    const row = sheet.rows
+      .slice(startIndex, startIndex + stride)
+      .find(cells => (recordTag ? hasTag(cells, recordTag) : cells.some(isFilledCell)));
+    if (row) {
+      rows.push(row);
+    }
+  }
+  return rows;
+};
+
+const mapHeaders = (headers, fileKind) => {
+  const fields = listFields(fileKind);
+  return Object.fromEntries(
+    Object.entries(mapFileHeaders(headers, fileKind)).filter(([field]) => fields.includes(field))
+  );
+};
+
+export const countFields = layout => Object.keys(layout.columnIndexes).length;
+
+const hasNumber = cells => cells.some(cell => NUMBER_PATTERN.test(cell));
+
+/** Returns the readings of a header that starts at `rowIndex`: over one row, and over two. */
+const listHeaderCandidates = (rows, rowIndex) => {
+  const [cells, nextCells = []] = rows.slice(rowIndex, rowIndex + 2).map(row => row.map(cleanCell));
+  const candidates = [{ firstRowIndex: rowIndex + 1, headers: cells }];
+  if (cells.filter(Boolean).length > 1 && !nextCells.some(cell => /\d/.test(cell))) {
+    const headers = cells.map((cell, index) => `${cell} ${nextCells[index] ?? ''}`.trim());
+    candidates.push({ firstRowIndex: rowIndex + 2, headers });
+  }
+  return candidates;
+};
+
+/** Without a known header, the table starts at its first widest row, for the user to map. */
+const guessHeader = rows => {
+  const cellCounts = rows.map(cells => cells.filter(isFilledCell).length);
+  const rowIndex = cellCounts.findIndex(count => count > Math.max(...cellCounts) / 2);
+  const cells = rows[rowIndex]?.map(cleanCell) ?? [];
+  return hasNumber(cells)
+    ? { firstRowIndex: rowIndex, headers: [] }
+    : { firstRowIndex: rowIndex + 1, headers: cells };
+};
+
+/** Of two columns for one field, prefers one that has values. `MFG` may also head dates. */
+const mapColumnsByContent = layout => {
+  const { headers, fileKind } = layout;
+  const sampleRows = listSampleRows(layout);
+  const listTexts = columnIndex => sampleRows.map(cells => cleanCell(cells[columnIndex]));
+  const isDateHeader = (header, columnIndex) =>
+    /^mfg\.?$/i.test(header) &&
+    listTexts(columnIndex).every(text => !/[A-Z]/i.test(text) || parseExpiry(text));
+  const usableHeaders = headers.map((header, index) => (isDateHeader(header, index) ? '' : header));
+  const filledHeaders = usableHeaders.map((header, index) =>
+    header && sampleRows.some(cells => isFilledCell(cells[index])) ? header : ''
+  );
+  return { ...mapHeaders(usableHeaders, fileKind), ...mapHeaders(filledHeaders, fileKind) };
+};
+
+/**
+ * Finds the header of `sheet` below any title rows: the first row that names the most fields.
+ *
+ * @returns {Layout}
+ */
+export const detectLayout = (sheet, fileKind) => {
+  const topRows = sheet.rows.slice(0, MAX_HEADER_ROW_INDEX);
+  const [bestHeader] = topRows
+    .flatMap((cells, rowIndex) => listHeaderCandidates(topRows, rowIndex))
+    .map(header => ({ ...header, columnIndexes: mapHeaders(header.headers, fileKind) }))
+    .filter(header => countFields(header) >= 2)
+    .sort((left, right) => countFields(right) - countFields(left));
+  const layout = { fileKind, sheet, ...(bestHeader ?? guessHeader(topRows)) };
+  return { ...layout, columnIndexes: mapColumnsByContent(layout) };
+};
+
+/** Returns one layout per sheet, the one with the most known columns first. */
+export const detectLayouts = (sheets, fileKind) =>
+  sheets
+    .map(sheet => detectLayout(sheet, fileKind))
+    .sort((left, right) => countFields(right) - countFields(left));

@@ -51,7 +51,9 @@ import { createContext, useContext } from 'react';
  *   openSettings: () => Promise<void>}} permissions
  * @property {{openUrl: (url: string) => Promise<boolean>}} linking False if no app handles `url`.
  * @property {{shareText: (message: string) => Promise<void>,
- *   shareFile: (file: {uri: string, mimeType: string}) => Promise<void>}} share Dismissal resolves.
+ *   shareFile: (file: {uri: string, mimeType: string}) => Promise<void>,
+ *   shareFiles: (files: {uris: string[], mimeType: string}) => Promise<void>}} share Dismissal
+ *   resolves.
  * @property {{readBase64: (uri: string) => Promise<string>,
  *   writeTemporaryFile: (name: string, base64: string) => Promise<string>,
  *   createFormDataPart: (file: {name: string, mimeType: string, base64: string}) => Promise<any>}}

@@ -42,6 +42,8 @@ export const createShare = controls => ({
   shareText: async message => controls.append('sharedTexts', message),
   shareFile: async ({ uri, mimeType }) =>
     controls.append('sharedFiles', { ...parseFileUri(uri), mimeType }),
+  shareFiles: async ({ uris, mimeType }) =>
+    uris.forEach(uri => controls.append('sharedFiles', { ...parseFileUri(uri), mimeType })),
 });
 
 export const createHaptics = controls => ({

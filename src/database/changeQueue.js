@@ -55,6 +55,14 @@ export const countUnacknowledgedChanges = database =>
      )`
   );
 
+/** Counts the changes that the server lacks. Unlike `unsentCount`, this leaves out photos. */
+export const countUnsentRecordChanges = async database => {
+  const { changeCount } = await database.get(
+    `SELECT count(*) AS changeCount FROM pendingChanges WHERE ${UNACKNOWLEDGED_CONDITION}`
+  );
+  return changeCount;
+};
+
 /**
  * Copies `edits` into the refused changes that hold the same records, and queues those again.
  * This is how editing a record corrects the change that the server refused.

@@ -14,7 +14,7 @@ import { useStoreProfile } from './useStoreProfile';
 /**
  * Creates PDFs on the device and opens the share sheet. A failure is shown as a toast.
  * `shareInvoicePdf(invoice, {templateNo, font}?)` takes an `InvoiceModel`, and `shareTablePdf` a
- * `TableDocument`.
+ * `TableDocument`. `createTablePdf` only creates the file: it resolves to its URI, or rejects.
  */
 export const useSharePdf = () => {
   const { t } = useTranslation('invoices');
@@ -25,23 +25,28 @@ export const useSharePdf = () => {
   // Downloads the logo ahead of the first PDF.
   useStoredFile(store.logoFileId);
 
+  const createDocument = async ({ font, logoFileId }, renderDocument) => {
+    const fontStyles = await loadFontStyles(font, fonts.getFontUrl);
+    const logoUri = logoFileId ? await getFileDataUri(database, logoFileId) : null;
+    return pdf.createPdf(renderDocument({ fontStyles, logoUri }));
+  };
+
+  const createTablePdf = table =>
+    createDocument(store, assets => renderTableDocument(table, { ...assets, store }));
+
   const [shareDocument, isSharing] = useAsyncAction(
-    async ({ font, logoFileId }, renderDocument) => {
-      const fontStyles = await loadFontStyles(font, fonts.getFontUrl);
-      const logoUri = logoFileId ? await getFileDataUri(database, logoFileId) : null;
-      const uri = await pdf.createPdf(renderDocument({ fontStyles, logoUri }));
-      await share.shareFile({ uri, mimeType: 'application/pdf' });
-    },
+    async createFile => share.shareFile({ uri: await createFile(), mimeType: 'application/pdf' }),
     { onError: () => showToast(t('pdfFailed'), { tone: 'danger' }) }
   );
 
   const shareInvoicePdf = (invoice, { templateNo, font } = store) =>
-    shareDocument({ font, logoFileId: invoice.seller.logoFileId }, assets =>
-      renderInvoice(invoice, { ...assets, templateNo })
+    shareDocument(() =>
+      createDocument({ font, logoFileId: invoice.seller.logoFileId }, assets =>
+        renderInvoice(invoice, { ...assets, templateNo })
+      )
     );
 
-  const shareTablePdf = table =>
-    shareDocument(store, assets => renderTableDocument(table, { ...assets, store }));
+  const shareTablePdf = table => shareDocument(() => createTablePdf(table));
 
-  return { shareInvoicePdf, shareTablePdf, isSharing };
+  return { shareInvoicePdf, shareTablePdf, createTablePdf, isSharing };
 };

@@ -5,6 +5,7 @@ import { ACCOUNT_SCREENS } from '../screens/accounts';
 import { BILLING_SCREENS } from '../screens/billing';
 import { CUSTOMER_SCREENS } from '../screens/customers';
 import { DOCTOR_SCREENS } from '../screens/doctors';
+import { EXPORT_SCREENS } from '../screens/exports';
 import { IMPORT_SCREENS } from '../screens/importing';
 import { INVENTORY_SCREENS } from '../screens/inventory';
 import { StockAlertScheduler } from '../screens/inventory/StockAlertScheduler';
@@ -31,6 +32,7 @@ const STORE_SCREENS = {
   ...BILLING_SCREENS,
   ...CUSTOMER_SCREENS,
   ...DOCTOR_SCREENS,
+  ...EXPORT_SCREENS,
   ...IMPORT_SCREENS,
   ...INVENTORY_SCREENS,
   ...INVOICE_SCREENS,

@@ -8,4 +8,8 @@ export const share = {
   async shareFile({ uri, mimeType }) {
     await Share.open({ url: uri, type: mimeType, failOnCancel: false });
   },
+
+  async shareFiles({ uris, mimeType }) {
+    await Share.open({ urls: uris, type: mimeType, failOnCancel: false });
+  },
 };

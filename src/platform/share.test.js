@@ -18,6 +18,18 @@ test('shares a file with its MIME type', async () => {
   });
 });
 
+test('shares several files in one share sheet', async () => {
+  const uris = ['file:///cache/april.pdf', 'file:///cache/may.pdf'];
+
+  await share.shareFiles({ uris, mimeType: 'application/pdf' });
+
+  expect(Share.open).toHaveBeenCalledWith({
+    urls: uris,
+    type: 'application/pdf',
+    failOnCancel: false,
+  });
+});
+
 test('rejects when the share sheet cannot open', async () => {
   Share.open.mockRejectedValueOnce(new Error('not_available'));
   await expect(share.shareText('text')).rejects.toThrow('not_available');

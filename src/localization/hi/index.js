@@ -3,6 +3,7 @@ import billing from './billing.json';
 import common from './common.json';
 import customers from './customers.json';
 import doctors from './doctors.json';
+import exportTexts from './exports.json';
 import home from './home.json';
 import importing from './importing.json';
 import inventory from './inventory.json';
@@ -23,6 +24,7 @@ export const hindiResources = {
   common,
   customers,
   doctors,
+  exports: exportTexts,
   home,
   importing,
   inventory,

@@ -2,6 +2,9 @@
 // Prints one JSON line per file, to reproduce what the app reads from a scan or a file.
 import { readFile } from 'node:fs/promises';
 
+import { RuleError } from '../../src/domain/errors';
+import { readPurchaseFile, readStockFile } from '../../src/importing/fileLines';
+import { getErrorMessage } from '../../src/localization';
 import { summarizeParsedLine } from '../../src/parsing/parsedBill';
 import { parseBarcode } from '../../src/scanning/barcode';
 import { parseBillPage } from '../../src/scanning/bill/parseBill';
@@ -19,6 +22,10 @@ const PARSERS_BY_INPUT_TYPE = {
     return pack;
   },
   bill: bytes => ({ lines: parseBillPage(readJson(bytes)).lines.map(summarizeParsedLine) }),
+  'purchase-file': async bytes => ({
+    lines: (await readPurchaseFile(bytes)).flatMap(bill => bill.lines).map(summarizeParsedLine),
+  }),
+  'stock-file': async bytes => ({ lines: (await readStockFile(bytes)).map(summarizeParsedLine) }),
 };
 
 const parseFiles = async (parseFile, filePaths) => {
@@ -26,7 +33,8 @@ const parseFiles = async (parseFile, filePaths) => {
     try {
       console.log(JSON.stringify(await parseFile(await readFile(path), path)));
     } catch (error) {
-      console.log(JSON.stringify({ error: error.message }));
+      const message = error instanceof RuleError ? getErrorMessage(error) : error.message;
+      console.log(JSON.stringify({ error: message }));
     }
   }
 };

@@ -1,6 +1,6 @@
 import { groupBatchRows } from '../domain/batches';
 import { foldLookalikes, listLookalikes } from '../parsing/confusables';
-import { tokenizeMedicineName } from '../parsing/medicineNames';
+import { repairLookalikes, tokenizeMedicineName } from '../parsing/medicineNames';
 import { matchPack } from '../scanning/pack/matchPack';
 import { findMedicineByBarcode } from './barcodes';
 import { searchMedicines } from './medicineSearch';
@@ -33,12 +33,11 @@ const findSimilarBatches = (database, batchNo) => {
 };
 
 const findSimilarMedicines = async (database, names, today) => {
-  // The first word may be misread, and the rest may be spelt otherwise in the store's records.
+  // The brand alone is searched too, since the store may spell the rest of the name otherwise.
   const queries = new Set(
-    names.flatMap(name => [
-      tokenizeMedicineName(name).slice(0, 2).join(' '),
-      name.split(/[\s-]/)[0],
-    ])
+    names
+      .map(name => tokenizeMedicineName(repairLookalikes(name)))
+      .flatMap(words => [words.slice(0, 2).join(' '), words.slice(0, 1).join(' ')])
   );
   const results = await Promise.all(
     [...queries].map(query =>

@@ -16,7 +16,7 @@ const HEADER_NAMES_BY_FIELD = {
   expiry: 'expirydate expdate expdt expirydt expiry exp exdt expd edate',
   manufactureDate: 'mfgdate mfgdt mfddate mfddt mfd manufacturingdate',
   quantity: `invqty quantitybilled billedqty billqty qtybilled qty+free qty+fr qty+sch qty+f qty+fqty
-    quantity+free saleqty currentstock closingstock openingstockquantity currentstockquantity
+    qty+deal qty+scheme qty+scm quantity+free saleqty currentstock closingstock openingstockquantity currentstockquantity
     stockquantity stockqty closingqty openingstock quantity qty qnty qnt stock balance pcs nos`,
   freeQuantity: `invscqty freeqty freequantity quantityfree qtyfree fqty schqty schemeqty free fr fq
     bonus deal sch scheme scm`,
@@ -27,11 +27,13 @@ const HEADER_NAMES_BY_FIELD = {
     sellingrate srate tradeprice traderate trate unitprice unitrate priceunit rateunit raters price ptr`,
   otherRate: 'netrate nrate pts netprice landingcost effrate',
   discount: `invdisc discount% disc% dis% td% cd% discper disper discountper tradedisc% cashdisc% d%
-    discount disc dis td cd`,
-  schemeDiscount: 'schper sch% scm% scheme% schdisc% schdis% schdisc schdis spldisc% spldis% sd%',
+    discount disc dis dis1 disc1 td cd`,
+  schemeDiscount:
+    'schper sch% scm% scheme% schdisc% schdis% schdisc schdis spldisc% spldis% sd% dis2 disc2',
   discountAmount: `discountamount discountamt discamt disamt discamount disamount discvalue discrs
     schamt scmamt schemeamt tdamt cdamt`,
-  gstRate: 'gst% gstrate gstrate% gstper taxrate taxrate% tax% taxper vat% gst tax vat',
+  gstRate:
+    'gst% gstrate gstrate% gstper taxrate taxrate% tax% taxper vat% cgst+sgst sgst+cgst gst tax vat',
   cgstRate: 'cgstper cgst% cgstrate cgstrate% cgst',
   sgstRate: 'sgstper sgst% sgstrate sgstrate% sgstutgst% sgstutgst utgst% sgst utgst',
   igstRate: 'igstper igst% igstrate igstrate% igst',

@@ -43,7 +43,7 @@ export const isDosageForm = word => FORM_BY_SPELLING.has(word);
 const LETTER_BY_LOOKALIKE = { 0: 'O', 1: 'I', 5: 'S', 8: 'B' };
 
 /** Replaces a digit between letters, and a letter O within a number. */
-const repairLookalikes = name =>
+export const repairLookalikes = name =>
   name
     .toUpperCase()
     .replace(

@@ -94,7 +94,12 @@ const getMoneyCost = text => {
   return /^\w{6,}$/.test(text) ? 2.5 : 0.8 + 0.3 * (splitParts(text).length - 1);
 };
 
+const isAmountWithPercentage = text => /^[\d.,]+ \(?[\d.]+%\)?$|^[\d.]+% \(?[\d.,]+\)?$/.test(text);
+
 const getPercentCost = text => {
+  if (isAmountWithPercentage(text)) {
+    return 0.3;
+  }
   const basisPoints = readBasisPoints(text);
   return basisPoints === null
     ? getMoneyCost(text) + 1
@@ -104,7 +109,11 @@ const getPercentCost = text => {
 /** One tax column may print both the rate and the amount. */
 const getTaxRateCost = text => {
   const isLegalRate = part => LEGAL_TAX_BASIS_POINTS.includes(readBasisPoints(part));
-  if (isLegalRate(text) || /^(?:I?GST\W?\d|EXEMPT|[\d.]+%?\+[\d.]+%?$)/i.test(text)) {
+  if (
+    isLegalRate(text) ||
+    /^(?:I?GST\W?\d|EXEMPT|[\d.]+%?[+/][\d.]+%?$)/i.test(text) ||
+    isAmountWithPercentage(text)
+  ) {
     return /\d \d/.test(text) ? 0.8 : -0.2;
   }
   const parts = splitParts(text);

@@ -39,7 +39,7 @@ export const widenNameColumn = columns =>
     if (column.field !== 'name') {
       return column;
     }
-    const isBeside = other => other.tiers.includes(column.tiers[0]) && other.left !== column.left;
+    const isBeside = other => other.tiers.includes(column.tiers[0]) && !other.isAlternate;
     const previous = columns.slice(0, index).filter(isBeside).pop();
     const next = columns.slice(index + 1).find(isBeside);
     return {

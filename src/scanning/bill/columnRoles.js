@@ -1,5 +1,5 @@
-import { GST_RATES } from '../../domain/gst';
 import { isProductOf } from '../../parsing/lineArithmetic';
+import { resolveGstRate } from '../../parsing/numbers';
 import { parsePack } from '../../parsing/packs';
 import { findMaximum, findMinimum, getMatchRatio } from '../statistics';
 import {
@@ -8,25 +8,23 @@ import {
   readAmountPaise,
   readBasisPoints,
   readQuantity,
+  repairNumber,
 } from './cellValues';
-import { getItemText, listColumnTexts } from './itemCells';
+import { getItemText, listColumnTexts, listItemCells } from './itemCells';
 
 const TAX_RATE_FIELDS = ['gstRate', 'cgstRate', 'sgstRate', 'igstRate'];
 const SCHEME_KEYS = ['sch', 'scheme', 'scm', 'deal'];
 // A column found by content alone must agree with the arithmetic of this share of the items.
 const MIN_AGREEMENT = 0.6;
 
-const isTaxRateText = (text, divisor) =>
+const isTaxRateText = text =>
+  /%|EXEMPT/i.test(text) ||
   text
-    .split(' ')
-    .some(
-      part =>
-        GST_RATES.includes(
-          (divisor * readBasisPoints(part.replace(/^I?GST\W?/i, '')) || 0) / 100
-        ) &&
-        /\d/.test(part) &&
-        readBasisPoints(part.replace(/^I?GST\W?/i, '')) !== null
-    ) || /\+|EXEMPT/i.test(text);
+    .split(/[ /+]/)
+    .map(repairNumber)
+    .some(part =>
+      [{ gstRate: part }, { cgstRate: part }].some(cells => resolveGstRate(cells) !== null)
+    );
 
 /** Corrects the field of a column whose header has two meanings, by the values below it. */
 const resolveField = (column, index, { columns, items }) => {
@@ -34,8 +32,13 @@ const resolveField = (column, index, { columns, items }) => {
   const nonZeroTexts = texts.filter(text => /[1-9]/.test(text));
   if (TAX_RATE_FIELDS.includes(column.field)) {
     const holdsRates =
-      getMatchRatio(nonZeroTexts, text => isTaxRateText(text, 1) || isTaxRateText(text, 2)) >= 0.5;
-    return holdsRates || nonZeroTexts.length === 0 ? column.field : 'taxAmount';
+      getMatchRatio(items, item =>
+        listItemCells(item, column).some(
+          cell => /[1-9]/.test(cell.text) && isTaxRateText(cell.text)
+        )
+      ) >=
+      nonZeroTexts.length / items.length / 2;
+    return holdsRates ? column.field : 'taxAmount';
   }
   if (SCHEME_KEYS.includes(column.key)) {
     const hasFreeColumn = columns.some(

@@ -52,7 +52,11 @@ const findSlipStart = words => {
       SLIP_FIELDS.includes(word.header.field) &&
       getFields(index).includes(word.header.field) &&
       index >= MIN_TABLE_HEADER_COUNT &&
-      ['amount', 'netAmount'].some(field => getFields(index).slice(-3).includes(field))
+      ['amount', 'netAmount'].some(field =>
+        getFields(index)
+          .slice(word.header.field === 'name' ? getFields(index).indexOf('name') : -3)
+          .includes(field)
+      )
   );
   if (slipIndex < 0) {
     return Infinity;

@@ -9,6 +9,7 @@ const FRAGMENT_KEYS = new Set(
     ' '
   )
 );
+const MAX_LETTER_GAP = 1.8;
 const SHORT_KEYS = [
   'qty',
   'mrp',
@@ -69,7 +70,8 @@ const splitCompositeHeader = word => {
 };
 
 const splitMergedHeader = word => {
-  if (findExactHeader(word.text)) {
+  // Printed as one word, `Qty.Free` is two headers; in a file it is one.
+  if (findExactHeader(word.text) && getHeaderKey(word.text) !== 'qtyfree') {
     return undefined;
   }
   const splitIndex = [...word.text].findIndex(
@@ -85,8 +87,21 @@ const splitMergedHeader = word => {
   return splitIndex > 0 ? [sliceWord(word, 0, splitIndex), sliceWord(word, splitIndex)] : undefined;
 };
 
+/** Joins the letters of a header that is spaced out, as in `P R O D U C T`. */
+const joinSpacedLetters = words =>
+  words.reduce((joinedWords, word) => {
+    const previous = joinedWords[joinedWords.length - 1];
+    const isLetter = /^[A-Z]\.?$/i.test(word.text);
+    return isLetter && previous?.isLetters && word.left - previous.right < MAX_LETTER_GAP
+      ? [
+          ...joinedWords.slice(0, -1),
+          { ...previous, text: previous.text + word.text, right: word.right },
+        ]
+      : [...joinedWords, { ...word, isLetters: isLetter }];
+  }, []);
+
 /** Returns the words of a header row, with each word that holds two headers split. */
 export const splitHeaderWords = words =>
-  words
+  joinSpacedLetters(words)
     .filter(word => getHeaderKey(word.text) !== '' && !ANNOTATION_PATTERN.test(word.text))
     .flatMap(word => splitCompositeHeader(word) ?? splitMergedHeader(word) ?? [word]);

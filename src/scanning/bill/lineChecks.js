@@ -165,7 +165,12 @@ const listShiftedFields = readings => {
     return [];
   }
   const outerReadings = [readings[0], readings[readings.length - 1]];
-  return REQUIRED_FIELDS.filter(field => outerReadings.some(({ line }) => line[field] === null));
+  const blankFields = REQUIRED_FIELDS.filter(field =>
+    outerReadings.some(({ line }) => line[field] === null)
+  );
+  return readings[0].roles.amounts.length > 0
+    ? blankFields
+    : [...blankFields, 'quantity', 'ratePaise'];
 };
 
 const checkReading = (reading, page) => {

@@ -20,7 +20,8 @@ const readQuantities = (item, roles) => {
   const counts = readQuantity(cell?.text ?? '');
   const freeText = getItemText(item, roles.freeQuantity) || (lowerCell?.text ?? '');
   const freeCounts = readQuantity(freeText);
-  const quantity = counts?.quantity ?? null;
+  const isFreeOnly = !cell && freeCounts?.quantity > 0 && readAmounts(item, roles.amounts)[0] === 0;
+  const quantity = isFreeOnly ? 0 : (counts?.quantity ?? null);
   if (counts && counts.freeQuantity !== null) {
     return { quantity, freeQuantity: counts.freeQuantity };
   }
@@ -42,12 +43,19 @@ const readQuantities = (item, roles) => {
 
 const readPrintedGstRate = (item, roles) => {
   const readRateText = field => {
-    const parts = getItemText(item, roles[field])
+    const parts = listItemCells(item, roles[field])
+      .map(cell => cell.text)
+      .join(' ')
       .replace(/ ([%+]) ?/g, '$1')
       .replace(/^(\d+) (\d\d)$/, '$1.$2')
-      .split(' ')
+
+      .split(field === 'gstRate' ? ' ' : /[ /+]/)
       .map(repairNumber);
-    return parts.find(part => resolveGstRate({ [field]: part }) !== null) ?? parts[0];
+    return (
+      parts.find(part => part.includes('%')) ??
+      parts.find(part => resolveGstRate({ [field]: part }) !== null) ??
+      parts[0]
+    );
   };
   const texts = Object.fromEntries(TAX_RATE_FIELDS.map(field => [field, readRateText(field)]));
   // One legible half is enough where the other is garbled.
@@ -64,7 +72,13 @@ const readDiscounts = (item, roles, grossPaise, amounts) => {
       ? Math.round((BASIS_POINTS_PER_WHOLE * amountPaise) / grossPaise)
       : null;
   const discounts = roles.discounts.map(column => {
-    const text = getItemText(item, column);
+    // A cell may give both, as in `9.70 (5%)`, on one row or two.
+    const text =
+      /[\d.]+ ?%/.exec(
+        listItemCells(item, column)
+          .map(cell => cell.text)
+          .join(' ')
+      )?.[0] ?? getItemText(item, column);
     const amountPaise = readAmountPaise(text);
     const isAmount =
       amountPaise > 0 &&

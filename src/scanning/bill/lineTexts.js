@@ -29,7 +29,16 @@ export const collectTextCells = (item, roles) => {
 
 const joinCells = (cells, separator = ' ') => cells.map(cell => cell.text).join(separator) || null;
 
-const trimStrayMarks = text => text?.replace(/^[\s*#'"‘’“”:;,.!-]+|[\s*#"‘“”:;,!-]+$/g, '') || null;
+const trimStrayMarks = text =>
+  text?.replace(/^[\s*#'"‘’“”:;,.!]+|[\s*#"‘“”:;,!]+$|\.{2,}$/g, '') || null;
+
+/** Under `Mfg/Exp` an item has two dates; the later is the expiry. */
+const readLatestExpiry = cells =>
+  cells
+    .map(cell => readExpiry(cell.text))
+    .filter(Boolean)
+    .sort()
+    .pop() ?? readExpiry(joinCells(cells, '') ?? '');
 
 /** Returns a ParsedLine with the fields that `collectTextCells` covers. */
 export const readLineTexts = cells => {
@@ -42,9 +51,7 @@ export const readLineTexts = cells => {
     unitsPerPack: parsePack(pack, name ?? '')?.unitsPerPack ?? null,
     hsn: /\d{4,8}/.exec(joinCells(cells.hsn))?.[0] ?? null,
     batchNo: trimStrayMarks(joinCells(cells.batchNo, '')?.replace(/\s*\/$/, '')),
-    expiry:
-      cells.expiry.map(cell => readExpiry(cell.text)).find(Boolean) ??
-      readExpiry(joinCells(cells.expiry, '') ?? ''),
+    expiry: readLatestExpiry(cells.expiry),
     mrpPaise: readAmountPaise(cells.mrpPaise[0]?.text ?? ''),
   });
 };

@@ -1,8 +1,11 @@
 import fc from 'fast-check';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 
 import { createScanResult, mapWords } from '../../../dev/standIns/scanResults';
 import { mergeBillPages, parseBillPage } from './parseBill';
 
+const LAYOUT_DIRECTORY = path.join(__dirname, '../../../test/fixtures/bills');
 const MARG_BILL = [
   'LOTUS DISTRIBUTORS                     GST INVOICE                   M/s NIRMAL MEDICALS',
   'GSTIN : 27ABCDE1234F1Z0                Invoice No. : LD-26-4471      GSTIN : 29ABCDE1234F1ZW',
@@ -77,129 +80,9 @@ test('the supplier, number, date and total are read', () => {
 });
 
 describe('layouts', () => {
-  test.each([
-    [
-      'two rows per item',
-      [
-        'Item Name         Mfr       Batch    Qty  Sch     MRP    Rate GST%  Amount',
-        '                  HSN       Exp',
-        'AMLORIN 5 TABLET  ARKA      AM2611    10    1   25.45   19.39    5  193.90',
-        '                  30049079  03-28',
-        'PANTORIN 40 TAB   NEEL      PN 1140    3       155.00  118.10    5  354.30',
-        '                  30049039  02-29',
-      ],
-    ],
-    [
-      'the name on one row and the figures on the next',
-      [
-        'Sr Product                                                   ',
-        '   Batch     Expiry      Qty  Free      MRP    Rate  GST%  Amount',
-        '1  AMLORIN 5 TABLET',
-        '   AM2611    01/03/28     10     1    25.45   19.39     5  193.90',
-        '2  PANTORIN 40 TAB',
-        '   PN 1140   01/02/29      3         155.00  118.10     5  354.30',
-      ],
-    ],
-    [
-      'a header over three rows',
-      [
-        'Description   Product   Expiry     Quantity         Old     New   Trade     CGST         SGST      Net',
-        'Of Goods      Batch     Date     Billed  Free       MRP     MRP   Price   Rate  Amt    Rate  Amt   Amount',
-        '              No',
-        'AMLORIN 5     AM2611    01032028     10     1     27.10   25.45   19.39   2.5  4.85    2.5  4.85   203.60',
-        'TABLET',
-        'PANTORIN 40   PN 1140   01022029      3          165.00  155.00  118.10   2.5  8.86    2.5  8.86   372.02',
-        'TAB',
-      ],
-    ],
-    [
-      'an acknowledgement slip',
-      [
-        'Product           Batch   Exp   Qty+Free    MRP   Rate GST Amount | Item         Qty',
-        'AMLORIN 5 TABLET  AM2611  03/28     10+1  25.45  19.39   5 193.90 | PANTORIN 40    3',
-        'PANTORIN 40 TAB   PN 1140 02/29        3 155.00 118.10   5 354.30 | AMLORIN 5     11',
-      ],
-    ],
-    [
-      'labels under the name',
-      [
-        'Sl Description of Goods           GST Rate    MRP   Quantity    Rate   Amount',
-        '1  AMLORIN 5 TABLET                    5 %  25.45   10+1 Nos   19.39   193.90',
-        '   Batch : AM2611 Expiry : 1-Mar-28',
-        '2  PANTORIN 40 TAB                     5 % 155.00      3 Nos  118.10   354.30',
-        '   Batch : PN 1140 Expiry : 1-Feb-29',
-      ],
-    ],
-    [
-      'tax columns that hold only amounts',
-      [
-        'Product           Batch   Exp   Qty Free    MRP   Rate  CGST  SGST Amount',
-        'AMLORIN 5 TABLET  AM2611  03/28  10    1  25.45  19.39  4.85  4.85 193.90',
-        'PANTORIN 40 TAB   PN 1140 02/29   3      155.00 118.10  8.86  8.86 354.30',
-      ],
-    ],
-    [
-      'a GST column next to the amount column',
-      [
-        'Product           Batch   Exp   Free Qty    MRP   Rate  GST Amount',
-        'AMLORIN 5 TABLET  AM2611  03/28    1  10  25.45  19.39    5 193.90',
-        'PANTORIN 40 TAB   PN 1140 02/29        3 155.00 118.10    5 354.30',
-      ],
-    ],
-    [
-      'cells that are far from their headers',
-      [
-        '      Product          Batch      Exp    Qty    Free   MRP       Rate      GST    Amount',
-        'AMLORIN 5 TABLET   AM2611       03/28        10      1     25.45     19.39      5       193.90',
-        'PANTORIN 40 TAB    PN 1140      02/29         3           155.00    118.10      5       354.30',
-      ],
-    ],
-    [
-      'unknown columns, a net rate and a row of totals',
-      [
-        'Bin Product           Batch   Mfg   Exp   Qty Free    MRP  N.Rate   Rate Marg% GST  Amount',
-        'A4  AMLORIN 5 TABLET  AM2611  04/26 03/28  10    1  25.45   18.51  19.39 20.00   5  193.90',
-        'B12 PANTORIN 40 TAB   PN 1140 03/26 02/29   3      155.00  124.01 118.10 20.00   5  354.30',
-        '                                           13    1                                  548.20',
-      ],
-    ],
-    [
-      'a balance brought forward and headings per manufacturer',
-      [
-        'Sn Product           Batch   Exp   Qty Free    MRP   Rate GST  Amount',
-        '   TOTAL B/F                                                  1200.00',
-        '   ** ARKA LABS **',
-        '21 AMLORIN 5 TABLET  AM2611  03/28  10    1  25.45  19.39   5  193.90',
-        '   ** NEEL PHARMA **',
-        '22 PANTORIN 40 TAB   PN 1140 02/29   3      155.00 118.10   5  354.30',
-        '                                                    Continued... 2',
-      ],
-    ],
-    [
-      'misread headers',
-      [
-        'Producl Name      8atch   Exp.  Oty Free  M.R.P   Rale G5T% Arnount',
-        'AMLORIN 5 TABLET  AM2611  03/28  10    1  25.45  19.39    5  193.90',
-        'PANTORIN 40 TAB   PN 1140 02/29   3      155.00 118.10    5  354.30',
-      ],
-    ],
-    [
-      'merged cells and lookalike digits',
-      [
-        'Sn Product           Batch   Exp   Qty Free   MRP  Rate GST Amount',
-        ' 1.AMLORIN 5 TABLET  AM2611  O3/28  1O    1 25.45 19.39   5 193.9O',
-        ' 2.PANTORIN 40 TAB   PN 1140 02/29   3     155.00118.10   5 354.30',
-      ],
-    ],
-    [
-      'a tax rate and its amount in one column',
-      [
-        'Product           Batch / Exp      Qty  Free     MRP    Rate          GST     Total',
-        'AMLORIN 5 TABLET  AM2611 / 03/28    10     1   25.45   19.39    9.70 (5%)    203.60',
-        'PANTORIN 40 TAB   PN 1140 / 02/29    3        155.00  118.10   17.72 (5%)    372.02',
-      ],
-    ],
-  ])('%s', (description, textLines) => {
+  // Each file prints the same two items in the layout that its name describes.
+  test.each(readdirSync(LAYOUT_DIRECTORY))('%s is read without a flag', fileName => {
+    const textLines = readFileSync(path.join(LAYOUT_DIRECTORY, fileName), 'utf8').split('\n');
     expect(parseText(textLines).lines).toMatchObject([AMLORIN, PANTORIN]);
   });
 

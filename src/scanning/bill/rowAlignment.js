@@ -11,7 +11,7 @@ const MEASURED_REWARD_FACTOR = 0.4;
 const getPositionCost = (word, column) => {
   const gap = Math.max(0, getHorizontalGap(word, column));
   if (column.field === 'name') {
-    return 0.6 * gap + Math.min(1.5, Math.max(0, column.left - word.left));
+    return 0.6 * gap + Math.min(2, Math.max(0, column.left - word.left));
   }
   if (column.isMeasured) {
     const overflow = Math.max(0, column.left - word.left) + Math.max(0, word.right - column.right);

@@ -7,12 +7,19 @@ const CENTERING_TOLERANCE = 0.7;
 // Items are set apart when the gap between them exceeds the line spacing by this ratio.
 const SEPARATING_GAP_RATIO = 1.18;
 
-/** True if `row` holds the second tier of the figures that `previousRow` began. */
-const continuesFigures = (previousRow, row) =>
-  previousRow?.tier === 0 &&
-  row.tier === 1 &&
-  isAnchorRow(previousRow) &&
-  row.y - previousRow.y < MAX_ROW_GAP;
+/** True if `row` holds further figures of the item that `previousRow` began, labelled or not. */
+const continuesFigures = (previousRow, row) => {
+  if (!previousRow || !isAnchorRow(previousRow) || row.y - previousRow.y > MAX_ROW_GAP) {
+    return false;
+  }
+  const isRemnant =
+    2 * listAnchorCells(row).length <= listAnchorCells(previousRow).length &&
+    2 * row.cells.length <= previousRow.cells.length &&
+    ['name', 'expiry', 'hsn'].some(field => findCell(row, field)) &&
+    !findCell(row, 'serialNo') &&
+    !findCell(row, 'batchNo');
+  return isRemnant || (previousRow.tier === 0 && row.tier === 1);
+};
 
 /** Returns the index of the row after the one clearly widest gap in `rows`, or -1. */
 const findSeparatingGap = rows => {

@@ -1,11 +1,14 @@
 import { matchWords } from '../geometry/textRows';
-import { joinTexts } from '../geometry/words';
+import { getHorizontalGap, joinTexts } from '../geometry/words';
 import { isDecimalText, readAmountPaise, readExpiry, readQuantity } from './cellValues';
 import { BOTH_TIERS } from './headerColumns';
+import { findExactHeader } from './headerWords';
 import { alignRow } from './rowAlignment';
 
 const ANCHOR_FIELDS = ['quantity', 'rate', 'otherRate', 'mrp', 'amount', 'netAmount'];
 const TIER_PRIOR_COST = 1.2;
+const PROSE_FIELDS = ['name', 'manufacturer', 'composition', 'unknown'];
+const MAX_PROSE_GAP = 1.5;
 const MAX_CONTINUATION_GAP = 2.4;
 
 const DATE = '(?:\\d\\d?[-/])?\\w{1,3}[-/]\\d{2,4}';
@@ -133,6 +136,24 @@ const isSummaryRow = row => {
   return isMarked && !isCertainItem(row) && !isWrappedName(row);
 };
 
+/** A sentence runs on across the columns with no more than a space between its words. */
+const isProseRow = row => {
+  const letterWords = row.words.filter(word => /^[A-Za-z]{2,}\W?$/.test(word.text));
+  const outsideWords = letterWords.filter(
+    word =>
+      !row.cells.some(cell => PROSE_FIELDS.includes(cell.column.field) && cell.words.includes(word))
+  );
+  const isContinuous = outsideWords.every(word =>
+    row.words.some(other => other !== word && getHorizontalGap(word, other) < MAX_PROSE_GAP)
+  );
+  return !isAnchorRow(row) && outsideWords.length >= 3 && isContinuous;
+};
+
+/** True for the header of another table, such as a summary by HSN. */
+const isOtherHeaderRow = row =>
+  !isAnchorRow(row) &&
+  row.words.filter(word => findExactHeader(word.text)).length >= Math.max(3, row.words.length / 2);
+
 /** Some bills group their items under each manufacturer's name. */
 const isGroupHeading = row =>
   row.cells.length + row.labelledCells.length <= 2 &&
@@ -145,7 +166,7 @@ export const selectItemRows = alignedRows => {
   let isAfterSummary = false;
   let hasItem = false;
   alignedRows.forEach(row => {
-    if (isSummaryRow(row)) {
+    if (isSummaryRow(row) || isProseRow(row) || isOtherHeaderRow(row)) {
       isAfterSummary = hasItem;
       return;
     }

@@ -6,7 +6,7 @@ import { getCenterX, getExtent, getHorizontalGap } from './words';
 const KNOT_COLUMN_COUNT = 18;
 const KNOT_ROW_COUNT = 4;
 const KNOT_COUNT = KNOT_COLUMN_COUNT * KNOT_ROW_COUNT;
-const BENDING_WEIGHT = 0.15;
+const BENDING_WEIGHT = 0.05;
 const TWISTING_WEIGHT = 1;
 const DISPLACEMENT_WEIGHT = 0.000001;
 

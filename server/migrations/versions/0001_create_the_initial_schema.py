@@ -24,6 +24,8 @@ def upgrade() -> None:
         sa.Column("amount_paise", sa.BigInteger(), nullable=False),
         sa.Column("note", sa.Text(), nullable=False),
         sa.Column("business_date", sa.Date(), nullable=False),
+        sa.Column("reversed_at", sa.BigInteger(), nullable=True),
+        sa.Column("reversed_by", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.BigInteger(), nullable=False),
         sa.Column("created_by", sa.Uuid(), nullable=False),
         sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_cash_payouts")),

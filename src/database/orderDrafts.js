@@ -12,7 +12,7 @@ export const createOrderRow = (write, fields) => ({
   ...fields,
 });
 
-export const listOpenOrders = database =>
+const listOpenOrders = database =>
   database.all("SELECT * FROM orders WHERE status IN ('draft', 'sent') ORDER BY createdAt");
 
 /** Returns the `getItemKey` of every item on an open order. */

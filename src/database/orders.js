@@ -28,7 +28,7 @@ export const listOrders = (database, { filter = 'open', limit = -1, offset = 0 }
   );
 
 /** Adds its `medicine`, with stock, to each of `lines`; null for an item outside the catalogue. */
-export const joinStockedMedicines = async (database, { lines, today }) => {
+const joinStockedMedicines = async (database, { lines, today }) => {
   const medicineIds = lines.map(line => line.medicineId);
   const medicines = await listStockedMedicines(database, { medicineIds, today });
   const medicinesById = new Map(medicines.map(medicine => [medicine.id, medicine]));

@@ -1,5 +1,10 @@
 import { RuleError } from '../domain/errors';
-import { acceptDoubts, createDraft, createDraftLine } from '../purchasing/draft';
+import {
+  acceptDoubts,
+  createDraft,
+  createDraftLine,
+  getPurchaseVersion,
+} from '../purchasing/draft';
 import { listLineDoubts } from '../purchasing/lineReview';
 import {
   convertParsedBill,
@@ -43,6 +48,7 @@ export const createEditDraft = async (database, { purchaseId, today }) => {
   return createDraft({
     id: purchase.id,
     source: 'saved',
+    baseVersion: getPurchaseVersion(purchase),
     supplierId: purchase.supplierId,
     invoiceNo: purchase.invoiceNo,
     invoiceDate: purchase.invoiceDate,
@@ -52,6 +58,11 @@ export const createEditDraft = async (database, { purchaseId, today }) => {
     lines: purchase.lines.map(line => convertStoredLine(line, today)),
   });
 };
+
+/** True if another device has changed the purchase since `draft` was opened from it. */
+export const isDraftOutdated = async (database, draft) =>
+  draft.source === 'saved' &&
+  getPurchaseVersion(await getRow(database, 'purchases', draft.id)) !== draft.baseVersion;
 
 export const createOrderDraft = async (database, { orderId, today }) => {
   const order = await getRow(database, 'orders', orderId);

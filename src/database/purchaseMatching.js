@@ -28,7 +28,7 @@ const listMedicinesByPrefix = (database, prefix) =>
     [prefix, `${prefix}\uffff`]
   );
 
-/** Tries the supplier's alias, then names that begin alike, then a search that forgives a typo. */
+/** Tries the supplier's alias, the brand, names that begin alike, and a typo search, in turn. */
 const findMatch = async (database, printed, { supplierId, today }) => {
   const aliasedMedicine =
     supplierId && (await findAliasedMedicine(database, supplierId, printed.name));
@@ -38,6 +38,10 @@ const findMatch = async (database, printed, { supplierId, today }) => {
   const [brand] = normalizeSearchText(printed.name).split(' ');
   if (brand === '') {
     return null;
+  }
+  const brandMatch = findBestMatch(printed, await listMedicinesByPrefix(database, brand));
+  if (brandMatch?.isCertain) {
+    return brandMatch;
   }
   const prefix = brand.slice(0, NAME_PREFIX_LENGTH);
   return (

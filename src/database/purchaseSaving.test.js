@@ -11,7 +11,7 @@ import { addTestStock, getBatchQuantity } from '../../test/support/stockFixtures
 import { createTestContext } from '../../test/support/testContext';
 import { chooseMedicine, createDraft } from '../purchasing/draft';
 
-import { createPrefilledLine } from './purchaseDrafts';
+import { createPrefilledLine, isDraftOutdated } from './purchaseDrafts';
 import { findRepeatedInvoice, getPurchase, listAttachableBatches } from './purchases';
 import { cancelPurchase, savePurchase } from './purchaseSaving';
 import { getRow } from './rows';
@@ -127,6 +127,16 @@ describe('editing a purchase', () => {
     await savePurchase(context, { ...draft, lines: [{ ...draft.lines[0], packCount: 8 }] });
 
     expect(await getBatchRow(batchId)).toMatchObject({ ...corrections, quantity: 8 });
+  });
+
+  test('notices an edit that was saved after the draft was opened', async () => {
+    const { purchaseId } = await addOneLine();
+    const draft = await openTestPurchase(context, purchaseId);
+    expect(await isDraftOutdated(database, draft)).toBe(false);
+
+    await editTestPurchase(context, purchaseId, { freePackCount: 1 });
+
+    expect(await isDraftOutdated(database, draft)).toBe(true);
   });
 
   test('records a changed MRP as a price change', async () => {

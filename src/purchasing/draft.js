@@ -1,4 +1,5 @@
 import { createId } from '../domain/ids';
+import { getQuantityDelta } from '../domain/purchaseTotals';
 import { checkLineAmount } from '../parsing/lineArithmetic';
 import { createParsedLine } from '../parsing/parsedBill';
 
@@ -29,7 +30,7 @@ const DRAFT_FIELD_BY_PARSED_FIELD = {
   printedAmountPaise: 'amountPaise',
 };
 
-export const pickMedicineFields = medicine => ({
+const pickMedicineFields = medicine => ({
   id: medicine.id ?? null,
   name: medicine.name,
   manufacturer: medicine.manufacturer ?? null,
@@ -67,6 +68,7 @@ export const createDraftLine = (medicine, fields) => ({
 export const createDraft = fields => ({
   id: createId(),
   source: 'typed',
+  baseVersion: null,
   orderId: null,
   supplierId: null,
   printedSupplier: null,
@@ -80,6 +82,10 @@ export const createDraft = fields => ({
   ...fields,
 });
 
+/** Returns a text that changes whenever an edit changes a stored purchase's stock or total. */
+export const getPurchaseVersion = ({ totalPaise, lines }) =>
+  JSON.stringify([totalPaise, lines.map(line => [line.batchId, getQuantityDelta(line)])]);
+
 /** Renames the keys of a parsed line's `reasons` to the draft's fields. */
 export const convertReasons = reasons =>
   Object.fromEntries(
@@ -91,21 +97,18 @@ export const convertReasons = reasons =>
 
 export const getDoubtId = ({ key, values }) => JSON.stringify([key, values]);
 
-export const omitFields = (object, fields) =>
+const omitFields = (object, fields) =>
   Object.fromEntries(Object.entries(object).filter(([field]) => !fields.includes(field)));
 
-/** Returns the line with blank optional cells as 0, or null while a figure is missing. */
-export const getLineFigures = line => {
-  const figures = {
-    packCount: line.packCount,
-    freePackCount: line.freePackCount ?? 0,
-    unitsPerPack: line.unitsPerPack,
-    ratePaise: line.ratePaise,
-    discountBasisPoints: line.discountBasisPoints ?? 0,
-    gstRate: line.gstRate,
-  };
-  return Object.values(figures).includes(null) ? null : figures;
-};
+/** Returns the figures that a purchase stores for `line`. A blank optional cell is 0. */
+export const getLineFigures = line => ({
+  packCount: line.packCount,
+  freePackCount: line.freePackCount ?? 0,
+  unitsPerPack: line.unitsPerPack,
+  ratePaise: line.ratePaise,
+  discountBasisPoints: line.discountBasisPoints ?? 0,
+  gstRate: line.gstRate,
+});
 
 const AMOUNT_FIELDS = ['packCount', 'ratePaise'];
 const AMOUNT_REASON_KEYS = ['scanning:reasons.quantityMismatch', 'scanning:reasons.amountMismatch'];

@@ -2,16 +2,16 @@ import { MAX_AMOUNT_PAISE } from '../domain/money';
 import { calculatePurchaseTotals } from '../domain/purchaseTotals';
 
 import { MAX_LINE_COUNT } from './draft';
-import { getValidFigures } from './lineReview';
+import { getPricing } from './lineReview';
 
 const isValidAmount = amountPaise =>
   amountPaise === null || (amountPaise >= 0 && amountPaise <= MAX_AMOUNT_PAISE);
 
-/** Totals the lines whose figures are complete. An invalid amount counts as blank. */
+/** Totals the lines that have a quantity and a rate. An invalid amount counts as blank. */
 export const calculateDraftTotals = ({ lines, footerDiscountPaise, printedTotalPaise }) => {
   const validPrintedPaise = isValidAmount(printedTotalPaise) ? printedTotalPaise : null;
   const totals = calculatePurchaseTotals({
-    lines: lines.map(getValidFigures).filter(Boolean),
+    lines: lines.map(getPricing).filter(Boolean),
     footerDiscountPaise: isValidAmount(footerDiscountPaise) ? (footerDiscountPaise ?? 0) : 0,
     printedTotalPaise: validPrintedPaise,
   });

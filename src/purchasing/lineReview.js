@@ -51,11 +51,13 @@ export const listLineErrors = line =>
     .filter(([field, isValid]) => field in line.invalidTexts || !isValid(line))
     .map(([field]) => createFinding(field, `purchases:cellErrors.${field}`));
 
-/** Returns the figures of `line` if they are all valid, else null. */
-export const getValidFigures = line =>
-  listLineErrors(line).some(({ fields }) => !['medicine', 'expiry', 'mrpPaise'].includes(fields[0]))
-    ? null
-    : getLineFigures(line);
+const PRICING_FIELDS = ['packCount', 'ratePaise', 'discountBasisPoints'];
+
+/** Returns what the amount of `line` depends on, or null if one is invalid. No GST rate adds 0. */
+export const getPricing = line =>
+  PRICING_FIELDS.every(field => VALIDATORS_BY_FIELD[field](line))
+    ? getLineFigures({ ...line, gstRate: VALIDATORS_BY_FIELD.gstRate(line) ? line.gstRate : 0 })
+    : null;
 
 /** A reason that the parser gave for several fields is one doubt. */
 const listParserDoubts = line => {
@@ -68,7 +70,7 @@ const listParserDoubts = line => {
 };
 
 const findCostDoubt = line => {
-  const figures = getValidFigures(line);
+  const figures = getPricing(line);
   // The parser's doubt about either price already draws attention to them.
   if (!figures || !line.mrpPaise || (line.reasons.mrpPaise && line.reasons.ratePaise)) {
     return null;

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listDoctors } from '../../database/doctors';
+import { useCallPhone } from '../../hooks/useCallPhone';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -19,13 +20,12 @@ import {
   TwoPane,
 } from '../../widgets';
 import { DoctorDetailPane } from './DoctorDetailPane';
-import { useCallDoctor } from './useCallDoctor';
 
 /** The directory of local doctors. */
 export const DoctorsScreen = ({ navigation }) => {
   const { t } = useTranslation('doctors');
   const isTablet = useIsTablet();
-  const callDoctor = useCallDoctor();
+  const callPhone = useCallPhone();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState('active');
   const [selectedId, setSelectedId] = useState(null);
@@ -57,7 +57,7 @@ export const DoctorsScreen = ({ navigation }) => {
             variant="tinted"
             icon="phone-outline"
             label={t('call', { name: doctor.name })}
-            onPress={() => callDoctor(doctor)}
+            onPress={() => callPhone(doctor.phone)}
           />
         )
       }
@@ -111,7 +111,7 @@ export const DoctorsScreen = ({ navigation }) => {
         selectedDoctor && (
           <DoctorDetailPane
             doctor={selectedDoctor}
-            onCall={() => callDoctor(selectedDoctor)}
+            onCall={() => callPhone(selectedDoctor.phone)}
             onEdit={() => openForm(selectedDoctor.id)}
           />
         )

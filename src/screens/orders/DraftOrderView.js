@@ -8,7 +8,6 @@ import { calculateOrderPackCount } from '../../domain/reorder';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useStoreContext } from '../../hooks/useStoreContext';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import { joinDetails } from '../../localization';
 import { spacing } from '../../theme';
 import {
   ActionMenu,
@@ -89,8 +88,8 @@ export const DraftOrderView = ({ order, editedLines, onEditLines }) => {
 
   return (
     <Screen
-      title={order.supplier?.name ?? t('unassigned')}
-      subtitle={joinDetails(t('statuses.draft'), t('common:counts.item', { count: lines.length }))}
+      title={t('order.draftTitle')}
+      subtitle={t('common:counts.item', { count: lines.length })}
       actions={<ActionMenu actions={menuActions} />}
       footer={footer}
     >
@@ -102,6 +101,7 @@ export const DraftOrderView = ({ order, editedLines, onEditLines }) => {
             <PickerField
               label={t('order.supplier')}
               text={order.supplier?.name}
+              placeholder={t('unassigned')}
               hint={order.supplier ? undefined : t('order.chooseSupplier')}
               onPress={() => setSheet({ kind: 'supplier' })}
             />

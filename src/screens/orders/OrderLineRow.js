@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatQuantity, joinDetails } from '../../localization';
-import { spacing } from '../../theme';
-import { ActionMenu, ListRow, QuantityStepper } from '../../widgets';
+import { colors, spacing } from '../../theme';
+import { ActionMenu, AppText, Inline, ListRow, QuantityStepper } from '../../widgets';
 
 import { formatOrderedCount } from './orderText';
 
@@ -44,39 +44,39 @@ export const OrderLineRow = ({ line, isReceived }) => {
 export const DraftLineRow = ({ line, onChange, onMove, onRemove }) => {
   const { t } = useTranslation('orders');
   const { name } = line;
+  const actions = [
+    { label: t('order.move'), icon: 'truck-outline', onPress: onMove },
+    { label: t('order.remove'), icon: 'trash-can-outline', isDestructive: true, onPress: onRemove },
+  ];
   return (
-    <ListRow
-      title={name}
-      subtitle={describeStock(line.medicine, t)}
-      trailing={
-        <>
-          <QuantityStepper
-            label={t('order.quantity', { name })}
-            value={line.packCount}
-            displayText={formatOrderedCount(line)}
-            minimum={1}
-            onChange={onChange}
-          />
-          <ActionMenu
-            title={name}
-            label={t('order.lineActions', { name })}
-            style={styles.menu}
-            actions={[
-              { label: t('order.move'), icon: 'truck-outline', onPress: onMove },
-              {
-                label: t('order.remove'),
-                icon: 'trash-can-outline',
-                isDestructive: true,
-                onPress: onRemove,
-              },
-            ]}
-          />
-        </>
-      }
-    />
+    <Inline isWrapping justify="flex-end" gap="xs" style={styles.row}>
+      <View style={styles.texts}>
+        <AppText variant="strong">{name}</AppText>
+        <AppText variant="small" color="secondaryText">
+          {describeStock(line.medicine, t)}
+        </AppText>
+      </View>
+      <Inline gap="xs">
+        <QuantityStepper
+          label={t('order.quantity', { name })}
+          value={line.packCount}
+          displayText={formatOrderedCount(line)}
+          minimum={1}
+          onChange={onChange}
+        />
+        <ActionMenu
+          title={name}
+          label={t('order.lineActions', { name })}
+          actions={actions}
+          style={styles.menu}
+        />
+      </Inline>
+    </Inline>
   );
 };
 
 const styles = StyleSheet.create({
-  menu: { marginRight: -spacing.md },
+  row: { paddingLeft: spacing.lg, paddingVertical: 11, backgroundColor: colors.card },
+  texts: { flexBasis: 150, flexGrow: 1 },
+  menu: { marginLeft: -spacing.xs },
 });

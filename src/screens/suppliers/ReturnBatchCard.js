@@ -36,7 +36,6 @@ export const ReturnBatchCard = ({ line: { batch, quantity, creditPaise }, today,
             value={quantity}
             displayText={formatQuantity(quantity, batch)}
             step={batch.unitsPerPack}
-            minimum={1}
             maximum={batch.quantity}
             onChange={onChange}
           />

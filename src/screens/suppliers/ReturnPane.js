@@ -33,7 +33,7 @@ export const ReturnPane = ({ supplierId, dayCount, toolbar }) => {
   const today = useToday();
   const { gstScheme } = useStoreProfile();
   const [quantitiesById, setQuantitiesById] = useState({});
-  // `{supplier}` while a return is confirmed, then `{returnId}`. A null `supplier` is yet to be picked.
+  // `{supplier}` while confirming, with null until one is picked; then `{returnId}`.
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
   const { data: supplier = null } = useLiveQuery(
@@ -72,6 +72,7 @@ export const ReturnPane = ({ supplierId, dayCount, toolbar }) => {
     <Screen
       title={supplierId ? supplier?.name : t('returns.unknownSupplier')}
       subtitle={t('returns.title')}
+      hasSyncStatus={false}
       toolbar={toolbar}
       footer={footer}
     >

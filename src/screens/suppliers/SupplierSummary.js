@@ -8,6 +8,7 @@ import { AppText, Inline } from '../../widgets';
 import { getBalanceLabel } from './balanceText';
 
 const FIGURES = [
+  ['openingBalancePaise', 'suppliers:balance.opening'],
   ['purchasedPaise', 'suppliers:balance.purchased'],
   ['paidPaise', 'suppliers:balance.paid'],
   ['creditedPaise', 'suppliers:balance.credited'],
@@ -16,6 +17,7 @@ const FIGURES = [
 /** A supplier's balance and the sums that make it up. */
 export const SupplierSummary = ({ supplier }) => {
   const { t } = useTranslation('suppliers');
+  const figures = supplier.openingBalancePaise === 0 ? FIGURES.slice(1) : FIGURES;
   const details = joinDetails(supplier.phone, supplier.gstin, supplier.drugLicence);
   return (
     <>
@@ -27,7 +29,7 @@ export const SupplierSummary = ({ supplier }) => {
           {formatMoneyShort(Math.abs(supplier.balancePaise))}
         </AppText>
         <Inline isWrapping justify="space-between" gap="md" style={styles.figures}>
-          {FIGURES.map(([field, labelKey]) => (
+          {figures.map(([field, labelKey]) => (
             <View key={field}>
               <AppText variant="caption" color="onDarkSecondary">
                 {t(labelKey)}

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { matchDraftLines } from '../../../database/purchaseMatching';
 import { getRow } from '../../../database/rows';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useIsTablet } from '../../../hooks/useIsTablet';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
 import { useStoreContext } from '../../../hooks/useStoreContext';
 import { useToday } from '../../../hooks/useToday';
 import { MAX_INVOICE_NO_LENGTH } from '../../../purchasing/parsedDraft';
-import { Banner, DateField, FieldRow, PickerField, TextField } from '../../../widgets';
+import { Banner, DateField, FieldRow, PickerField, Stack, TextField } from '../../../widgets';
 import { SupplierPickerSheet } from '../../suppliers/SupplierPickerSheet';
 
 /** The supplier, number and date of the bill. `errors` maps a field to a message key. */
@@ -32,37 +33,44 @@ export const BillFields = ({ draft, errors, repeatedPurchase, actions }) => {
 
   const getError = field => errors[field] && t(errors[field]);
   const isUnread = value => Boolean(printedSupplier) && !value;
-  const isSupplierUnknown = isUnread(supplierId) && printedSupplier.name;
+  const supplierWarning = printedSupplier?.name
+    ? t('editor.unknownSupplier', { name: printedSupplier.name })
+    : t('editor.unread');
+  const FieldGroup = useIsTablet() ? FieldRow : Stack;
   return (
     <>
-      <PickerField
-        label={t('fields.supplier')}
-        text={supplier?.name}
-        error={getError('supplierId')}
-        warning={isSupplierUnknown && t('editor.unknownSupplier', printedSupplier)}
-        isHighlighted={isUnread(supplierId)}
-        onPress={() => setIsPicking(true)}
-      />
-      <FieldRow>
-        <TextField
-          label={t('fields.invoiceNo')}
-          value={draft.invoiceNo}
-          error={getError('invoiceNo')}
-          isHighlighted={isUnread(draft.invoiceNo) || Boolean(repeatedPurchase)}
-          autoCapitalize="characters"
-          maxLength={MAX_INVOICE_NO_LENGTH}
-          returnKeyType="done"
-          onChange={invoiceNo => actions.setFields({ invoiceNo })}
+      <FieldGroup>
+        <PickerField
+          label={t('fields.supplier')}
+          text={supplier?.name}
+          error={getError('supplierId')}
+          warning={isUnread(supplierId) && supplierWarning}
+          isHighlighted={isUnread(supplierId)}
+          onPress={() => setIsPicking(true)}
         />
-        <DateField
-          label={t('fields.invoiceDate')}
-          value={draft.invoiceDate}
-          error={getError('invoiceDate')}
-          isHighlighted={isUnread(draft.invoiceDate)}
-          maximumDate={today}
-          onChange={invoiceDate => actions.setFields({ invoiceDate })}
-        />
-      </FieldRow>
+        <FieldRow>
+          <TextField
+            label={t('fields.invoiceNo')}
+            value={draft.invoiceNo}
+            error={getError('invoiceNo')}
+            warning={isUnread(draft.invoiceNo) && t('editor.unread')}
+            isHighlighted={isUnread(draft.invoiceNo) || Boolean(repeatedPurchase)}
+            autoCapitalize="characters"
+            maxLength={MAX_INVOICE_NO_LENGTH}
+            returnKeyType="done"
+            onChange={invoiceNo => actions.setFields({ invoiceNo })}
+          />
+          <DateField
+            label={t('fields.invoiceDate')}
+            value={draft.invoiceDate}
+            error={getError('invoiceDate')}
+            warning={isUnread(draft.invoiceDate) && t('editor.unread')}
+            isHighlighted={isUnread(draft.invoiceDate)}
+            maximumDate={today}
+            onChange={invoiceDate => actions.setFields({ invoiceDate })}
+          />
+        </FieldRow>
+      </FieldGroup>
       {repeatedPurchase && <Banner message={t('editor.repeated', repeatedPurchase)} />}
       {isPicking && (
         <SupplierPickerSheet

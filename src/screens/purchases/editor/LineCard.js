@@ -5,23 +5,25 @@ import { StyleSheet, View } from 'react-native';
 import { calculateLineAmount } from '../../../domain/purchaseTotals';
 import { useIsTablet } from '../../../hooks/useIsTablet';
 import { formatAmount } from '../../../localization';
+import { normalizeMedicineName } from '../../../parsing/medicineNames';
 import { changeCells } from '../../../purchasing/draft';
-import { getValidFigures, listLineDoubts, listLineErrors } from '../../../purchasing/lineReview';
+import { getPricing, listLineDoubts, listLineErrors } from '../../../purchasing/lineReview';
 import { radius, sizes, spacing, tones } from '../../../theme';
 import { AppIcon, AppText, Card, IconAction, Stack, Tag, Touchable } from '../../../widgets';
 
-import { CELLS, readCellText } from './cells';
+import { CELLS } from './cells';
 import { FigureCell, LineCell } from './LineCell';
 import { LineNotes } from './LineNotes';
 
 // The share of a row's width that each column takes. A phone shows a line as two such rows.
-const COLUMN_WEIGHTS = [1.45, 0.95, 0.75, 1.05, 1.15];
+const COLUMN_WEIGHTS = [1.35, 0.9, 0.8, 1.1, 1.2];
 
 const LineTitle = ({ line, tone, onChoose, onRemove }) => {
   const { t } = useTranslation('purchases');
   const name = line.medicine.name ?? t('editor.unnamedItem');
   const printedName = line.printed?.name;
-  const isRenamed = printedName && printedName.toLowerCase() !== name.toLowerCase();
+  const isRenamed =
+    printedName && normalizeMedicineName(printedName) !== normalizeMedicineName(name);
   return (
     <View style={styles.titleRow}>
       <Touchable
@@ -57,14 +59,14 @@ const LineTitle = ({ line, tone, onChoose, onRemove }) => {
 export const LineCard = memo(({ line, offer, today, hasAttempted, handlers, cellFocus }) => {
   const { t } = useTranslation('purchases');
   const isTablet = useIsTablet();
-  const [focusedField, setFocusedField] = useState(null);
+  const [typingField, setTypingField] = useState(null);
 
-  // A blank cell of a line that is being typed is not an error yet.
+  // Half-typed text is not judged, and a typed line's blank cells are errors only after Confirm.
+  const isSettled = ({ fields }) => !fields.includes(typingField);
   const isErrorVisible = ({ fields: [field] }) =>
-    field !== focusedField &&
-    (hasAttempted || line.printed || field in line.invalidTexts || line[field] !== null);
-  const errors = listLineErrors(line).filter(isErrorVisible);
-  const doubts = listLineDoubts(line, today);
+    hasAttempted || line.printed || field in line.invalidTexts || line[field] !== null;
+  const errors = listLineErrors(line).filter(isSettled).filter(isErrorVisible);
+  const doubts = listLineDoubts(line, today).filter(isSettled);
   const getTone = field => {
     const isMarked = findings => findings.some(({ fields }) => fields.includes(field));
     if (isMarked(errors)) {
@@ -75,7 +77,7 @@ export const LineCard = memo(({ line, offer, today, hasAttempted, handlers, cell
 
   const updateLine = transform => handlers.updateLine(line.id, transform);
   const getColumnStyle = index => ({ flexGrow: COLUMN_WEIGHTS[index % COLUMN_WEIGHTS.length] });
-  const figures = getValidFigures(line);
+  const pricing = getPricing(line);
   const cells = [
     ...CELLS.map((cell, index) => (
       <LineCell
@@ -84,8 +86,8 @@ export const LineCard = memo(({ line, offer, today, hasAttempted, handlers, cell
         line={line}
         tone={getTone(cell.field)}
         cellFocus={cellFocus}
-        onChangeText={text => updateLine(old => changeCells(old, ...readCellText(cell, text)))}
-        onFocusChange={isFocused => setFocusedField(isFocused ? cell.field : null)}
+        onChangeCells={(...changes) => updateLine(current => changeCells(current, ...changes))}
+        onTypingChange={isTyping => setTypingField(isTyping ? cell.field : null)}
         onSubmitEditing={() =>
           index + 1 < CELLS.length
             ? cellFocus.focusCell(line.id, CELLS[index + 1].field)
@@ -97,7 +99,7 @@ export const LineCard = memo(({ line, offer, today, hasAttempted, handlers, cell
     <FigureCell
       key="amount"
       label={t('common:labels.amount')}
-      text={figures ? formatAmount(calculateLineAmount(figures)) : '–'}
+      text={pricing ? formatAmount(calculateLineAmount(pricing)) : '–'}
       tone={getTone('amountPaise')}
       style={getColumnStyle(CELLS.length)}
     />,
@@ -136,6 +138,6 @@ const styles = StyleSheet.create({
   names: { flexShrink: 1 },
   gap: { flexGrow: 1 },
   tag: { flexShrink: 0 },
-  cells: { flexDirection: 'row', gap: 2 },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
   notes: { paddingHorizontal: spacing.xs, paddingVertical: 2 },
 });

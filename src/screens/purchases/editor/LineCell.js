@@ -1,50 +1,87 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
-import { colors, radius, sizes, spacing, tones } from '../../../theme';
+import { MAX_FONT_SCALE, colors, radius, sizes, spacing, tones } from '../../../theme';
 import { AppText, BareInput } from '../../../widgets';
 
+import { readCellText } from './cells';
+
 const LABEL_HEIGHT = 18;
+const CELL_PADDING = 8;
+const MAX_WIDTH_SHARE = 0.8;
 
-const CellFrame = ({ label, tone, isFocused, style, children }) => (
-  <View
-    style={[
-      styles.cell,
-      tone && { backgroundColor: tones[tone].background },
-      isFocused && styles.focused,
-      style,
-    ]}
-  >
-    <AppText
-      variant="caption"
-      color={tone ?? 'secondaryText'}
-      numberOfLines={1}
-      style={styles.label}
+// Advance widths of the body font at its normal size, rounded up.
+const getCharacterWidth = character => {
+  if (/[.,/ -]/.test(character)) {
+    return 5;
+  }
+  return /\d/.test(character) ? 8.6 : 10.5;
+};
+
+const useFontScale = () => Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+
+/** An input clips its text, which would hide a misread, so a cell is never narrower than it. */
+const getMinimumWidth = (text, fontScale) => {
+  const textWidth = [...text].reduce((sum, character) => sum + getCharacterWidth(character), 0);
+  return Math.max(sizes.minimumTouchTarget, textWidth + CELL_PADDING) * fontScale;
+};
+
+const CellFrame = ({ label, text, tone, isFocused, style, children }) => {
+  const fontScale = useFontScale();
+  const { width: windowWidth } = useWindowDimensions();
+  return (
+    <View
+      style={[
+        styles.cell,
+        { minWidth: Math.min(getMinimumWidth(text, fontScale), windowWidth * MAX_WIDTH_SHARE) },
+        tone && { backgroundColor: tones[tone].background },
+        isFocused && styles.focused,
+        style,
+      ]}
     >
-      {label}
-    </AppText>
-    {children}
-  </View>
-);
+      <AppText
+        variant="caption"
+        color={tone ?? 'secondaryText'}
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+      {children({
+        minHeight: sizes.minimumTouchTarget * fontScale,
+        paddingTop: LABEL_HEIGHT * fontScale,
+        paddingLeft: spacing.xs,
+      })}
+    </View>
+  );
+};
 
-/** One labelled value of a purchase line, edited in place. `tone` marks a doubt or an error. */
+/**
+ * One labelled value of a purchase line, edited in place. `tone` marks a doubt or an error.
+ * `onTypingChange` reports the time from the first keystroke until the cell loses the focus.
+ */
 export const LineCell = ({
   cell,
   line,
   tone,
   cellFocus,
-  onChangeText,
-  onFocusChange,
+  onChangeCells,
+  onTypingChange,
   onSubmitEditing,
   style,
 }) => {
   const { t } = useTranslation('purchases');
   const { field } = cell;
-  // Null unless focused, so that the value is formatted only after it has been typed.
+  const [isFocused, setIsFocused] = useState(false);
   const [typedText, setTypedText] = useState(null);
-  const text = line.invalidTexts[field] ?? (line[field] === null ? '' : cell.format(line[field]));
   const label = t(`cells.${field}`);
+
+  // Text stays as typed until the cell loses the focus or something else changes its value.
+  const isTypedValue =
+    typedText !== null && readCellText(cell, typedText)[0][field] === line[field];
+  const formattedText = line[field] === null ? '' : cell.format(line[field]);
+  const text = isTypedValue ? typedText : (line.invalidTexts[field] ?? formattedText);
 
   const registerInput = useCallback(
     input => cellFocus.registerCell(line.id, field, input),
@@ -53,40 +90,48 @@ export const LineCell = ({
   const changeText = rawText => {
     const maskedText = cell.mask?.(rawText) ?? rawText;
     setTypedText(maskedText);
-    onChangeText(maskedText);
+    onTypingChange(isFocused);
+    onChangeCells(...readCellText(cell, maskedText));
   };
-  const changeFocus = isFocused => {
-    setTypedText(isFocused ? text : null);
-    onFocusChange(isFocused);
+  const endEditing = () => {
+    setIsFocused(false);
+    setTypedText(null);
+    onTypingChange(false);
   };
 
   return (
-    <CellFrame label={label} tone={tone} isFocused={typedText !== null} style={style}>
-      <BareInput
-        ref={registerInput}
-        aria-label={`${label}, ${line.medicine.name ?? t('editor.unnamedItem')}`}
-        value={typedText ?? text}
-        placeholder={field === 'expiry' ? t('common:inputs.expiryPlaceholder') : '–'}
-        selectTextOnFocus
-        returnKeyType="next"
-        submitBehavior="submit"
-        onChangeText={changeText}
-        onFocus={() => changeFocus(true)}
-        onBlur={() => changeFocus(false)}
-        onSubmitEditing={onSubmitEditing}
-        style={styles.input}
-        {...cell.inputProps}
-      />
+    <CellFrame {...{ label, text, tone, isFocused, style }}>
+      {valueStyle => (
+        <BareInput
+          ref={registerInput}
+          aria-label={`${label}, ${line.medicine.name ?? t('editor.unnamedItem')}`}
+          value={text}
+          placeholder={field === 'expiry' && isFocused ? t('common:inputs.expiryPlaceholder') : '–'}
+          selectTextOnFocus
+          returnKeyType="next"
+          submitBehavior="submit"
+          onChangeText={changeText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={endEditing}
+          onSubmitEditing={onSubmitEditing}
+          style={valueStyle}
+          {...cell.inputProps}
+        />
+      )}
     </CellFrame>
   );
 };
 
 /** A computed value, laid out like a `LineCell`. */
 export const FigureCell = ({ label, text, tone, style }) => (
-  <CellFrame label={label} tone={tone} style={style}>
-    <AppText variant="strong" numberOfLines={1} adjustsFontSizeToFit style={styles.figure}>
-      {text}
-    </AppText>
+  <CellFrame {...{ label, text, tone, style }}>
+    {valueStyle => (
+      <View style={[styles.figure, valueStyle]}>
+        <AppText variant="strong" numberOfLines={1} adjustsFontSizeToFit>
+          {text}
+        </AppText>
+      </View>
+    )}
   </CellFrame>
 );
 
@@ -106,10 +151,5 @@ const styles = StyleSheet.create({
     right: 0,
     pointerEvents: 'none',
   },
-  input: {
-    minHeight: sizes.minimumTouchTarget,
-    paddingTop: LABEL_HEIGHT,
-    paddingLeft: spacing.xs,
-  },
-  figure: { marginTop: LABEL_HEIGHT + 2, paddingLeft: spacing.xs },
+  figure: { justifyContent: 'center' },
 });

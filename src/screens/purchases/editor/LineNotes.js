@@ -8,6 +8,8 @@ import { createAttachmentDoubt } from '../../../purchasing/lineReview';
 import { colors, radius, sizes, spacing } from '../../../theme';
 import { AppIcon, AppText, Inline, Touchable } from '../../../widgets';
 
+const MAX_EXPLAINED_ERROR_COUNT = 3;
+
 const ICON_BY_TONE = {
   warning: 'alert-outline',
   danger: 'alert-circle-outline',
@@ -60,6 +62,16 @@ const listDoubtActions = (doubt, t) => {
   return [...(packCount ? [suggestion] : []), { label: t('notes.accept'), transform: acceptDoubt }];
 };
 
+/** Many errors on one line, as on a line left blank, are named in one note. */
+const describeErrors = (errors, t) => {
+  const fields = errors.flatMap(error => error.fields);
+  if (errors.length <= MAX_EXPLAINED_ERROR_COUNT || fields.includes('medicine')) {
+    return errors.map(error => ({ fields: error.fields, message: t(error.key) }));
+  }
+  const labels = fields.map(field => t(`cells.${field}`)).join(', ');
+  return [{ fields, message: t('notes.fillIn', { labels }) }];
+};
+
 const describeOffer = (batch, t) => ({
   tone: 'warning',
   message: t('purchases:doubts.attach', {
@@ -90,11 +102,11 @@ export const LineNotes = ({ line, errors, doubts, offer, onChange }) => {
   };
   return (
     <>
-      {errors.map(({ key, fields }) => (
+      {describeErrors(errors, t).map(({ message, fields }) => (
         <Note
-          key={key}
+          key={message}
           tone="danger"
-          message={t(key)}
+          message={message}
           actions={fields.includes('expiry') ? [noExpiryAction] : []}
           {...noteProps}
         />

@@ -9,7 +9,7 @@ import { useConfirm, useToast } from '../../../widgets';
 
 import { loadDraftReview } from './useDraftReview';
 
-export const countOpenLines = review =>
+const countOpenLines = review =>
   review.lines.filter(line => line.hasErrors || line.hasDoubts).length;
 
 /** Saves the draft once nothing is left to correct or accept; else calls `onProblem(review)`. */
@@ -21,22 +21,31 @@ export const useConfirmPurchase = (draft, { onProblem, onSaved }) => {
   const { showToast } = useToast();
   const [hasAttempted, setHasAttempted] = useState(false);
 
-  const confirmWarning = (title, message) =>
-    confirm({
-      title,
-      message,
-      confirmLabel: t('confirm.saveAnyway'),
-      cancelLabel: t('confirm.checkAgain'),
-    });
+  const listWarnings = ({ isOutdated, repeatedPurchase, totals }) =>
+    [
+      isOutdated && { title: t('confirm.outdatedTitle'), message: t('confirm.outdated') },
+      repeatedPurchase && {
+        title: t('confirm.repeatedTitle'),
+        message: t('editor.repeated', repeatedPurchase),
+      },
+      totals.differencePaise && {
+        title: t('confirm.differenceTitle'),
+        message: t('confirm.difference', {
+          totalPaise: totals.totalPaise,
+          printedTotalPaise: draft.printedTotalPaise,
+        }),
+      },
+    ].filter(Boolean);
 
-  const confirmWarnings = async ({ repeatedPurchase, totals }) =>
-    (!repeatedPurchase ||
-      (await confirmWarning(t('confirm.repeatedTitle'), t('editor.repeated', repeatedPurchase)))) &&
-    (!totals.differencePaise ||
-      (await confirmWarning(
-        t('confirm.differenceTitle'),
-        t('confirm.difference', { ...totals, printedTotalPaise: draft.printedTotalPaise })
-      )));
+  const confirmWarnings = async review => {
+    const labels = { confirmLabel: t('confirm.saveAnyway'), cancelLabel: t('confirm.checkAgain') };
+    for (const warning of listWarnings(review)) {
+      if (!(await confirm({ ...warning, ...labels }))) {
+        return false;
+      }
+    }
+    return true;
+  };
 
   const [confirmPurchase, isSaving] = useAsyncAction(async () => {
     const review = await loadDraftReview(context.database, draft, today);

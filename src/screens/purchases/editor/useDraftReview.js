@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { isDraftOutdated } from '../../../database/purchaseDrafts';
 import { findRepeatedInvoice, listAttachableBatches } from '../../../database/purchases';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
 import { useToday } from '../../../hooks/useToday';
@@ -40,10 +41,11 @@ export const loadDraftReview = async (database, draft, today) => {
   return {
     ...reviewDraft(draft, { today, attachableBatches }),
     repeatedPurchase: await findRepeatedInvoice(database, draft),
+    isOutdated: await isDraftOutdated(database, draft),
   };
 };
 
-/** The result of `loadDraftReview`, kept current while the draft is edited. */
+/** The review of `draft`, with its `repeatedPurchase`, kept current while it is edited. */
 export const useDraftReview = draft => {
   const today = useToday();
   const { id, supplierId, invoiceNo, invoiceDate } = draft;

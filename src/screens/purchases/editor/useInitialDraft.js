@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { useStore } from 'react-redux';
 
 import {
@@ -7,9 +7,12 @@ import {
   createParsedDraft,
 } from '../../../database/purchaseDrafts';
 import { getBusinessDate } from '../../../domain/dates';
+import { useAsyncQuery } from '../../../hooks/useAsyncQuery';
 import { useStoreContext } from '../../../hooks/useStoreContext';
 import { createDraft } from '../../../purchasing/draft';
 import { selectPurchaseDrafts } from '../../../slices/purchaseDrafts';
+
+const NO_PARAMS = {};
 
 const findStoredDraft = (draftsById, { draftId, purchaseId, orderId }) =>
   draftsById[draftId ?? purchaseId] ??
@@ -29,29 +32,15 @@ const createInitialDraft = async (database, params, today) => {
 };
 
 /** Loads, once, the draft that the route's `params` name. Its `data` is `{draft, isResumed}`. */
-export const useInitialDraft = params => {
+export const useInitialDraft = (params = NO_PARAMS) => {
   const { database, storeId, clock } = useStoreContext();
   const reduxStore = useStore();
-  const [state, setState] = useState({ isLoading: true });
-  const [attemptCount, setAttemptCount] = useState(0);
-
-  useEffect(() => {
-    let isCurrent = true;
-    const loadDraft = async () => {
-      const draftsById = selectPurchaseDrafts(reduxStore.getState(), storeId);
-      const storedDraft = findStoredDraft(draftsById, params ?? {});
-      const today = getBusinessDate(clock.now());
-      const draft = storedDraft ?? (await createInitialDraft(database, params ?? {}, today));
-      return { draft, isResumed: Boolean(storedDraft) };
-    };
-    loadDraft().then(
-      data => isCurrent && setState({ data }),
-      error => isCurrent && setState({ error })
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [attemptCount, clock, database, params, reduxStore, storeId]);
-
-  return { ...state, reload: () => setAttemptCount(attemptCount + 1) };
+  const loadDraft = useCallback(async () => {
+    const draftsById = selectPurchaseDrafts(reduxStore.getState(), storeId);
+    const storedDraft = findStoredDraft(draftsById, params);
+    const today = getBusinessDate(clock.now());
+    const draft = storedDraft ?? (await createInitialDraft(database, params, today));
+    return { draft, isResumed: Boolean(storedDraft) };
+  }, [clock, database, params, reduxStore, storeId]);
+  return useAsyncQuery(loadDraft);
 };

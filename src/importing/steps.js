@@ -5,6 +5,12 @@ const MAX_BUSY_MS = 12;
 
 export const CANCELLED_CODE = 'importing:errors.cancelled';
 
+export const throwIfCancelled = signal => {
+  if (signal?.aborted) {
+    throw new RuleError(CANCELLED_CODE);
+  }
+};
+
 /**
  * @typedef {object} StepOptions
  * @property {AbortSignal} [signal] Once aborted, the next step throws `CANCELLED_CODE`.
@@ -25,9 +31,7 @@ export const createStepGate = ({ signal, onProgress } = {}) => {
       await new Promise(resolve => setTimeout(resolve, 0));
       resumedAt = Date.now();
     }
-    if (signal?.aborted) {
-      throw new RuleError(CANCELLED_CODE);
-    }
+    throwIfCancelled(signal);
   };
 };
 

@@ -12,11 +12,15 @@ const initialState = {
   isExpired: false,
 };
 
-const activateStore = (state, storeId) => {
-  state.activeStoreId = storeId;
+const addLocalStore = (state, storeId) => {
   if (storeId && !state.localStoreIds.includes(storeId)) {
     state.localStoreIds.push(storeId);
   }
+};
+
+const activateStore = (state, storeId) => {
+  state.activeStoreId = storeId;
+  addLocalStore(state, storeId);
 };
 
 const loadAccount = (state, { user, stores }) => {
@@ -50,6 +54,7 @@ const sessionSlice = createSlice({
     storeRenamed: (state, { payload: { id, name } }) => {
       state.stores = state.stores.map(store => (store.id === id ? { ...store, name } : store));
     },
+    storeFileOpened: (state, { payload: storeId }) => addLocalStore(state, storeId),
     storeFileRemoved: (state, { payload: storeId }) => {
       state.localStoreIds = state.localStoreIds.filter(id => id !== storeId);
     },
@@ -65,6 +70,7 @@ export const {
   storeAdded,
   storeSelected,
   storeRenamed,
+  storeFileOpened,
   storeFileRemoved,
 } = sessionSlice.actions;
 

@@ -11,7 +11,8 @@ module.exports = api => {
   const presets = ['module:@react-native/babel-preset'];
   // Only phone bundles have a worklet runtime and a build-time API address.
   if (!api.caller(caller => caller?.name === 'metro')) {
-    return { presets };
+    // The preset leaves `import()` to Metro; under Jest and Node it must become `require`.
+    return { presets, plugins: ['@babel/plugin-transform-dynamic-import'] };
   }
 
   if (api.env('production')) {

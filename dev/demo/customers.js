@@ -17,6 +17,13 @@ const ACCOUNTS = [
   ['Harpreet Singh', 96000, [6, 50000, 'card']],
 ];
 
+// Name, and the advance left after paying all dues.
+const SETTLED_ACCOUNTS = [
+  ['Meena Iyer', 50000],
+  ['Farida Shaikh', 0],
+  ['Imran Pathan', 0],
+];
+
 // Days from today, hour, customer, status and note.
 const APPOINTMENTS = [
   [-3, 11, 'Vikram Joshi', 'done', 'Blood pressure check'],
@@ -41,9 +48,14 @@ const seedPayments = async (context, idsByName, { now, staffContext }) => {
   const mistake = { customerId: idsByName['Harpreet Singh'], amountPaise: 20000, mode: 'cash' };
   await reversePayment(context, { paymentId: await recordPayment(staffContext, mistake) });
 
-  const customerId = idsByName['Meena Iyer'];
-  const { duesPaise } = await getCustomer(context.database, { customerId });
-  await recordPayment(context, { customerId, amountPaise: duesPaise + 50000, mode: 'upi' });
+  for (const [name, advancePaise] of SETTLED_ACCOUNTS) {
+    const customerId = idsByName[name];
+    const { duesPaise } = await getCustomer(context.database, { customerId });
+    const amountPaise = duesPaise + advancePaise;
+    if (amountPaise > 0) {
+      await recordPayment(context, { customerId, amountPaise, mode: 'upi' });
+    }
+  }
 };
 
 const seedReturns = async (context, { random, staffContext }) => {

@@ -43,9 +43,11 @@ const EVENTS_SQL = `
     FROM payments WHERE customerId = (SELECT id FROM customer) AND reversedAt IS NOT NULL
   ) WHERE amountPaise <> 0`;
 
-// A payment can be dated before the day on which it was entered.
+// A payment can be dated before the day on which it was entered. Ties go by id, as on the server.
 const compareNewestFirst = (left, right) =>
-  Date.parse(right.date) - Date.parse(left.date) || right.instant - left.instant;
+  Date.parse(right.date) - Date.parse(left.date) ||
+  right.instant - left.instant ||
+  (right.sourceId > left.sourceId ? 1 : -1);
 
 /**
  * Returns a customer's latest `limit` statement entries from `startDate` on, newest first. A

@@ -23,6 +23,7 @@ const RECOVERY_CODE_PATTERN = /^(\w{4}-){3}\w{4}$/;
 const LIST_ROUTES = [
   [RouteName.TABS, { screen: RouteName.BILLS }, 'No bills yet'],
   [RouteName.TABS, { screen: RouteName.INVENTORY }, 'No medicines yet'],
+  [RouteName.TABS, { screen: RouteName.CUSTOMERS }, 'No buyers yet'],
   [RouteName.DOCTORS, undefined, 'No doctors yet'],
   [RouteName.PURCHASES, undefined, 'No purchases yet'],
   [RouteName.SUPPLIERS, undefined, 'No distributors yet'],

@@ -67,6 +67,24 @@ const checkBillStock = server => {
   }
 };
 
+/** Invariant 4: the returns that count never exceed a bill, and equal it once every unit is back. */
+const checkReturnedValues = server => {
+  const getLines = groupRows(server.billLines, 'billId');
+  const getReturns = groupRows(server.saleReturns, 'billId');
+  const getReturnLines = groupRows(server.saleReturnLines, 'billLineId');
+  for (const { id, number, totalPaise } of server.bills ?? []) {
+    const returns = getReturns(id);
+    const returnedPaise = sumField(returns, 'totalPaise') - sumField(returns, 'excessPaise');
+    const isFullyReturned = getLines(id).every(
+      line => sumField(getReturnLines(line.id), 'quantity') >= line.quantity
+    );
+    assert.ok(
+      isFullyReturned ? returnedPaise === totalPaise : returnedPaise <= totalPaise,
+      `Bill ${number} of ${totalPaise} paise has returns of ${returnedPaise} paise`
+    );
+  }
+};
+
 const checkPurchaseStock = server => {
   const getMovements = groupRows(server.stockMovements, 'sourceId');
   for (const { id, lines } of server.purchases ?? []) {
@@ -75,7 +93,11 @@ const checkPurchaseStock = server => {
         sum + (line.packCount + line.freePackCount) * line.unitsPerPack - line.attachedQuantity,
       0
     );
-    assert.strictEqual(sumField(getMovements(id), 'quantityDelta'), receivedQuantity, `Purchase ${id}`);
+    assert.strictEqual(
+      sumField(getMovements(id), 'quantityDelta'),
+      receivedQuantity,
+      `Purchase ${id}`
+    );
   }
 };
 
@@ -116,7 +138,11 @@ const checkDues = server => {
     const unpaidPaise = sumField(activeBills, 'totalPaise') - sumField(activeBills, 'paidPaise');
     const expectedPaise =
       openingDuesPaise + unpaidPaise - sumField(payments, 'amountPaise') - creditedPaise;
-    assert.strictEqual(duesPaise, sumField(getEntries(id), 'amountPaise'), `Entries of customer ${id}`);
+    assert.strictEqual(
+      duesPaise,
+      sumField(getEntries(id), 'amountPaise'),
+      `Entries of customer ${id}`
+    );
     assert.strictEqual(duesPaise, expectedPaise, `Dues of customer ${id}`);
   }
 };
@@ -140,6 +166,7 @@ export const checkInvariants = async (devices, savedChanges = []) => {
   checkNothingLost(server, savedChanges);
   checkNumbersAreUnique(server);
   checkBillStock(server);
+  checkReturnedValues(server);
   checkPurchaseStock(server);
   checkBatchBalances(server);
   checkDues(server);

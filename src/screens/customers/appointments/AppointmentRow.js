@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { saveAppointment } from '../../../database/appointments';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useStoreContext } from '../../../hooks/useStoreContext';
 import { formatTimeOfDay, joinDetails } from '../../../localization';
-import { AppText, IconAction, ListRow, useToast } from '../../../widgets';
+import { AppText, IconAction, ListRow, Tag, useToast } from '../../../widgets';
 
 const TONES_BY_STATUS = { booked: 'primary', done: 'success', cancelled: 'neutral' };
 
@@ -31,15 +31,13 @@ export const AppointmentRow = ({ appointment, onPress }) => {
       subtitle={joinDetails(doctorName, note)}
       label={[time, name, doctorName, note, statusLabel].filter(Boolean).join(', ')}
       leading={
-        <AppText
-          variant="smallStrong"
-          color={isCancelled ? 'secondaryText' : 'text'}
-          style={styles.time}
-        >
-          {time}
-        </AppText>
+        <View style={styles.schedule}>
+          <AppText variant="strong" color={isCancelled ? 'secondaryText' : 'text'}>
+            {time}
+          </AppText>
+          <Tag label={statusLabel} tone={TONES_BY_STATUS[status]} />
+        </View>
       }
-      tag={{ label: statusLabel, tone: TONES_BY_STATUS[status] }}
       isMuted={isCancelled}
       onPress={onPress}
       trailing={
@@ -57,5 +55,5 @@ export const AppointmentRow = ({ appointment, onPress }) => {
 };
 
 const styles = StyleSheet.create({
-  time: { minWidth: 58 },
+  schedule: { alignItems: 'flex-start', minWidth: 74 },
 });

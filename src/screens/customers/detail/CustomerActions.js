@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { setCustomerArchived } from '../../../database/customers';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useCallPhone } from '../../../hooks/useCallPhone';
 import { useStoreContext } from '../../../hooks/useStoreContext';
 import { RouteName } from '../../../navigation/routeNames';
 import { ActionMenu, IconAction, useToast } from '../../../widgets';
-import { useCallDoctor } from '../../doctors/useCallDoctor';
 
 /** The call button and the menu in a customer's header. */
 export const CustomerActions = ({ customer }) => {
   const { t } = useTranslation('customers');
   const navigation = useNavigation();
   const context = useStoreContext();
-  const callPhone = useCallDoctor();
+  const callPhone = useCallPhone();
   const { showToast } = useToast();
   const { id: customerId, name, phone } = customer;
   const isArchived = customer.archivedAt !== null;
@@ -48,7 +48,7 @@ export const CustomerActions = ({ customer }) => {
         <IconAction
           icon="phone-outline"
           label={t('detail.call', { name })}
-          onPress={() => callPhone(customer)}
+          onPress={() => callPhone(phone)}
         />
       )}
       <ActionMenu title={name} actions={actions} />

@@ -1,3 +1,4 @@
+import { buildH1Register } from '../../../src/printing/h1Register';
 import { buildInvoiceModel } from '../../../src/printing/invoice/invoiceModel';
 import { encodeReceipt, PAPER_ROLLS } from '../../../src/printing/receipt/escPos';
 import { buildInvoiceReceipt } from '../../../src/printing/receipt/invoiceReceipt';
@@ -65,6 +66,13 @@ const createReceiptScene = paperWidthMm => ({
   },
 });
 
+const renderH1Register = () => {
+  const { lines, ...bill } = createDetailedBill();
+  const entries = lines.map((line, index) => ({ ...bill, ...line, returnedQuantity: index % 2 }));
+  const range = { startDate: bill.businessDate, endDate: bill.businessDate };
+  return renderTestTable(buildH1Register(entries, range));
+};
+
 export const scenes = [
   ...TEMPLATE_NUMBERS.map(templateNo =>
     createPdfScene(`template-${templateNo}`, () =>
@@ -73,5 +81,6 @@ export const scenes = [
   ),
   createPdfScene('sixty-lines', () => renderTestInvoice(createLongBill(), { templateNo: 2 })),
   createPdfScene('statement', () => renderTestTable(SAMPLE_STATEMENT)),
+  createPdfScene('h1-register', renderH1Register),
   ...Object.keys(PAPER_ROLLS).map(createReceiptScene),
 ];

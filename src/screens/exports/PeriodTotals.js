@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatMoneyShort } from '../../localization';
+import { formatMoneyShort, joinDetails } from '../../localization';
 import { AppText, FieldRow, StatTile } from '../../widgets';
 
 const PENDING_VALUE = '…';
@@ -22,7 +22,7 @@ export const PeriodTotals = ({ summary }) => {
       </FieldRow>
       {summary?.stores.length > 1 && (
         <AppText variant="small" color="secondaryText">
-          {t('totals.stores', { names: summary.stores.map(store => store.name).join(', ') })}
+          {t('totals.stores', { names: joinDetails(...summary.stores.map(store => store.name)) })}
         </AppText>
       )}
     </>

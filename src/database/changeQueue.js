@@ -10,11 +10,12 @@ const PAYLOAD_VERSION = 1;
 // escaped backslash, so that the text after it is not read as an escape.
 const UNSTORABLE_ESCAPE_PATTERN = /(\\\\)|\\u(?:0000|d[89a-f][0-9a-f]{2})/g;
 
-const serializePayload = payload =>
-  JSON.stringify(payload).replace(
-    UNSTORABLE_ESCAPE_PATTERN,
-    (_escape, backslash) => backslash ?? '\ufffd'
-  );
+const serializePayload = payload => {
+  const json = JSON.stringify(payload);
+  return json.includes('\\u')
+    ? json.replace(UNSTORABLE_ESCAPE_PATTERN, (_escape, backslash) => backslash ?? '\ufffd')
+    : json;
+};
 
 export const parseChange = change => ({ ...change, payload: JSON.parse(change.payload) });
 

@@ -9,7 +9,8 @@ const PRAGMAS = [
   'PRAGMA synchronous = FULL',
   // On iOS, only a full fsync reaches the flash storage.
   'PRAGMA fullfsync = ON',
-  'PRAGMA cache_size = -16000',
+  // In KiB. Search reads about 25 MB of pages in a catalogue of 20,000 medicines.
+  'PRAGMA cache_size = -32000',
   // Android gives SQLite no temporary directory.
   'PRAGMA temp_store = MEMORY',
 ];

@@ -8,25 +8,36 @@ import { createStockFilter } from './stockFilters';
 const DEFAULT_RESULT_COUNT = 20;
 const MAX_QUERY_LENGTH = 200;
 
-/** Returns up to `limit` matches of one tier by name. Matches in stock displace the others. */
-const findTierMatches = async (database, tier, { stockFilter, searchText, today, limit }) => {
-  // SQLite compiles a statement again whenever a bound LIMIT is set, so `limit` is inline.
-  const selectMatches = inStockFrom =>
-    database.all(
-      `SELECT DISTINCT summary.medicineId, searchName, inStockUntil
-      FROM ${tier.source} AND ${stockFilter.condition} AND inStockUntil >= ? LIMIT ${limit}`,
-      [...tier.parameters, ...stockFilter.parameters, inStockFrom]
-    );
-  const sortByName = rows =>
-    rows.sort((left, right) => (left.searchName < right.searchName ? -1 : 1));
+const compareByName = (left, right) => (left.searchName < right.searchName ? -1 : 1);
 
-  const matches = sortByName(await selectMatches(''));
-  if (matches.length < limit || matches.every(match => match.inStockUntil >= today)) {
+/** Returns up to `limit` matches of `tier` that are in stock on `inStockFrom` or later, by name. */
+const selectMatches = async (database, tier, { stockFilter, limit }, inStockFrom) => {
+  // SQLite compiles a statement again whenever a bound LIMIT is set, so `limit` is inline.
+  const matches = await database.all(
+    `SELECT ${tier.hasRepeats ? 'DISTINCT' : ''} summary.medicineId, searchName, inStockUntil
+    FROM ${tier.source} AND ${stockFilter.condition} AND inStockUntil >= ? LIMIT ${limit}`,
+    tier.parameters.concat(stockFilter.parameters, inStockFrom)
+  );
+  return matches.sort(compareByName);
+};
+
+/** Returns the matches of one tier. If they are too many, those in stock displace the others. */
+const findTierMatches = async (database, tier, tiersById, options) => {
+  const { searchText, today, limit } = options;
+  const matches = await selectMatches(database, tier, options, '');
+  if (matches.length < limit) {
     return matches;
   }
   // A name typed in full cannot be narrowed further, so it is never displaced.
   const exactMatches = matches.filter(match => match.searchName === searchText);
-  return [...exactMatches, ...sortByName(await selectMatches(today)), ...matches];
+  const newMatchesInStock = matches.filter(
+    match => match.inStockUntil >= today && !tiersById.has(match.medicineId)
+  );
+  const matchesInStock =
+    tiersById.size + newMatchesInStock.length >= limit
+      ? newMatchesInStock
+      : await selectMatches(database, tier, options, today);
+  return exactMatches.concat(matchesInStock, matches);
 };
 
 /** Adds the matches of each tier in turn to `tiersById`, until it holds `options.limit`. */
@@ -35,11 +46,11 @@ const collectMatches = async (database, tiers, tiersById, options) => {
     if (tiersById.size === options.limit || (tier.isLastResort && tiersById.size > 0)) {
       return;
     }
-    for (const { medicineId } of await findTierMatches(database, tier, options)) {
+    (await findTierMatches(database, tier, tiersById, options)).forEach(({ medicineId }) => {
       if (tiersById.size < options.limit && !tiersById.has(medicineId)) {
         tiersById.set(medicineId, tier);
       }
-    }
+    });
   }
 };
 

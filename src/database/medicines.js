@@ -15,6 +15,8 @@ import { normalizeSearchText } from '../domain/searchText';
  * @property {number|null} mrpPaise
  */
 
+const BATCH_ROWS_WITH_BALANCE = 'FROM batches WHERE medicineId = medicine.id AND quantity != 0';
+
 // SQLite builds one JSON text, which crosses to JavaScript faster than the same rows and columns.
 const SELECT_MEDICINES_WITH_BATCH_ROWS = `
   SELECT json_group_array(json_object(
@@ -23,16 +25,16 @@ const SELECT_MEDICINES_WITH_BATCH_ROWS = `
     'looseUnit', looseUnit, 'rack', rack, 'schedule', schedule,
     'hasExpiry', json(iif(hasExpiry, 'true', 'false')), 'reorderLevel', reorderLevel,
     'reorderQty', reorderQty, 'preferredSupplierId', preferredSupplierId, 'archivedAt', archivedAt,
-    'lastMrpPaise', (
+    'lastMrpPaise', CASE WHEN (SELECT total(quantity) ${BATCH_ROWS_WITH_BALANCE}) <= 0 THEN (
       SELECT mrpPaise FROM batches WHERE medicineId = medicine.id ORDER BY createdAt DESC LIMIT 1
-    ),
+    ) END,
     'batches', (
       SELECT json_group_array(json_object(
         'id', id, 'medicineId', medicineId, 'batchNo', batchNo, 'expiry', expiry,
         'unitsPerPack', unitsPerPack, 'mrpPaise', mrpPaise,
         'purchaseRatePaise', purchaseRatePaise, 'quantity', quantity
       ) ORDER BY expiry NULLS LAST, createdAt, id)
-      FROM batches WHERE medicineId = medicine.id AND quantity != 0
+      ${BATCH_ROWS_WITH_BALANCE}
     )
   )) AS medicinesJson
   FROM json_each(?) AS ids CROSS JOIN medicines AS medicine ON medicine.id = ids.value`;

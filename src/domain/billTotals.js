@@ -6,10 +6,12 @@ import {
   sumField,
 } from './money';
 
-const FIGURE_FIELDS = ['grossPaise', 'taxablePaise', 'cgstPaise', 'sgstPaise'];
-
-const mapFigures = getFigure =>
-  Object.fromEntries(FIGURE_FIELDS.map(field => [field, getFigure(field)]));
+const mapFigures = getFigure => ({
+  grossPaise: getFigure('grossPaise'),
+  taxablePaise: getFigure('taxablePaise'),
+  cgstPaise: getFigure('cgstPaise'),
+  sgstPaise: getFigure('sgstPaise'),
+});
 
 const calculateLineSubtotal = line => scaleAmount(line.mrpPaise, line.quantity, line.unitsPerPack);
 

@@ -108,8 +108,10 @@ export const findBatchByRow = (batches, batchId) =>
   batches.find(batch => batch.rows.some(row => row.id === batchId));
 
 /** Returns the batch of `line`. It is found by its row if it was edited after the line was added. */
-export const findLineBatch = (batches, line) =>
-  batches.find(batch => haveSameBatch(batch, line)) ?? findBatchByRow(batches, line.batchId);
+export const findLineBatch = (batches, line) => {
+  const key = getBatchKey(line);
+  return batches.find(batch => batch.key === key) ?? findBatchByRow(batches, line.batchId);
+};
 
 /** Returns the base units that `lines` take from `batch`. */
 export const sumBatchQuantity = (lines, batch) =>

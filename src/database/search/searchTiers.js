@@ -9,6 +9,7 @@ import { HIGHEST_CHARACTER } from './vocabulary';
  * @property {'name'|'batch'|'details'|'typo'} matchedBy
  * @property {string} source Joins `stockSummaries AS summary` and ends in a WHERE clause.
  * @property {string[]} parameters
+ * @property {boolean} [hasRepeats] `source` can have several rows for one medicine.
  * @property {boolean} [isInfix]
  * @property {boolean} [isLastResort] Runs only if no earlier tier matched.
  */
@@ -47,6 +48,7 @@ const createNamePrefixTier = searchText => ({
 const createBatchTier = batchNo =>
   batchNo.length >= MIN_BATCH_QUERY_LENGTH && {
     matchedBy: 'batch',
+    hasRepeats: true,
     source: `batches CROSS JOIN stockSummaries AS summary ON summary.medicineId = batches.medicineId
       WHERE batchNo >= ? COLLATE NOCASE AND batchNo < ? COLLATE NOCASE`,
     parameters: [batchNo, batchNo + HIGHEST_CHARACTER],

@@ -47,9 +47,10 @@ export const STOCK_STATEMENTS = [
   'CREATE INDEX batchesByMedicine ON batches (medicineId, createdAt)',
   'CREATE INDEX batchesBelowZero ON batches (medicineId) WHERE quantity < 0',
   'CREATE INDEX batchesByNumber ON batches (batchNo COLLATE NOCASE)',
-  `CREATE INDEX batchesWithBalance
-    ON batches (medicineId, expiry, batchNo, unitsPerPack, mrpPaise, quantity)
-    WHERE quantity != 0`,
+  // Search and stock values read this index alone, so emptied batches never slow them.
+  `CREATE INDEX batchesWithBalance ON batches (
+    medicineId, expiry, batchNo, unitsPerPack, mrpPaise, quantity, purchaseRatePaise, createdAt, id
+  ) WHERE quantity != 0`,
 
   // `kind` is entry, count, write_off or repack. `quantity` is the counted balance for a count,
   // and the number of base units that moved otherwise.

@@ -30,7 +30,7 @@ const HEADER_NAMES_BY_FILE_KIND = {
     quantity: `currentstock currentstockquantity currentquantity currentqty closingstock closingqty
       closingquantity closingbalance clstock clqty closing availablequantity availableqty
       availablestock balanceqty balqty stockinhand instock stockquantity stockqty stock quantity qty
-      balance qnty openingstockquantity openingstock openingqty`,
+      balance qnty totalstock totalqty openingstockquantity openingstock openingqty`,
     rate: 'costprice costrate cost purchaseprice purchaserate purrate purprice prate buyingprice ptr rate',
     sellingPrice: 'saleprice salesprice sellingprice salerate salesrate sellingrate srate price',
     unit: '* baseunitx',

@@ -33,30 +33,41 @@ const TOKEN_RULES = [
     readLabel,
   ],
   ['ignored', /\b(?:MFG|MFD|MKTD?)\W*(?:BY|IN)\b.*/g, readLabel],
+  // After its label, `104-25` is a batch number and not a price.
+  ['code', /(?<=(?:\bB\W{0,2}|BATCH\W{0,2})NO\W{0,4})\d{3,6}-\d\d\b/g, ([text]) => text],
   [
     'batchLabel',
     /\b(?:(?:BATCH|LOT)(?:\W*(?:NUMBER|N[O0](?![A-Z])))?|[B8]\s?[.,]?\s?N[O0](?![A-Z])|B\.\s?N\b)/g,
     readLabel,
   ],
-  ['madeLabel', createPattern(`\\b(?:MFG|MFD|PKD|PACKED|MANUFACTURING)${DATE_SUFFIX}`), readLabel],
+  [
+    'madeLabel',
+    createPattern(`(?<![A-Z])(?:MFG|MFD|PKD|PACKED|MANUFACTURING)${DATE_SUFFIX}`),
+    readLabel,
+  ],
   [
     'expiryLabel',
     createPattern(
-      `\\b(?:EXP(?:IRY|IRES)?|USE\\s*(?:BEFORE|BY)|BEST\\s*BEFORE)(?!ORT|ECT|OS)${DATE_SUFFIX}`
+      `(?<![A-Z])(?:EXP(?:IRY|IRES)?|USE\\s*(?:BEFORE|BY)|BEST\\s*BEFORE)(?!ORT|ECT|OS)${DATE_SUFFIX}`
     ),
     readLabel,
   ],
   [
     'priceLabel',
-    /\b(?:M\W{0,2}R\W{0,2}P|(?:MAX\w*\W*)?RETAIL\s*PRICE)(?:\W*RS)?|\bRS(?![A-Z])|₹/g,
+    /(?<![A-Z])(?:M\W{0,2}R\W{0,2}P|(?:MAX\w*\W*)?RETAIL\s*PRICE)(?:\W*RS)?|\bRS(?![A-Z])|₹/g,
     readLabel,
   ],
   // A unit price is printed beside the MRP.
   ['ignored', /\d+\.\d\d\s*(?:\/|PER)\s*(?:TAB(?:LET)?|CAP(?:SULE)?|ML|GM?|UNIT|N)\b/g, readLabel],
   ['ignored', /\b\d+(?:\.\d+)?\s*(?:(?:MG|MCG|ML|GM|IU)\b|%|°)/g, readLabel],
+  [
+    'date',
+    /\b(20\d\d)[/-](\d\d)(?:[/-]\d\d)?\b/g,
+    ([text, year, month]) => readDate([text, month, year]),
+  ],
   ['date', createPattern(`\\b(?:\\d\\d[\\s/.-]+)?(${MONTH_NAME})[\\s/.,'-]*(${YEAR})`), readDate],
   ['date', createPattern(`\\b(?:\\d\\d[/.-])?(${DIGIT}{1,2})\\s?[/-]\\s?(${YEAR})`), readDate],
-  ['date', /\b(?:\d\d\.)?(\d\d)\s?\.\s?(20\d\d)\b/g, readDate],
+  ['date', /\b(?:\d\d\.)?(\d\d)\s?[. ]\s?(20\d\d)\b/g, readDate],
   ['date', /\b\d\d\.(\d\d)\.(\d\d)\b/g, readDate],
   [
     'price',
@@ -68,7 +79,7 @@ const TOKEN_RULES = [
   [
     'count',
     createPattern(
-      `(?:\\bPER|\\bFOR|\\bOF|/)\\s*(${DIGIT}{1,3})\\s*(?:TAB|CAP|['’]?S\\b|N\\b)[A-Z]*`
+      `(?:\\bPER|\\bFOR|\\bOF|/)\\s*(?:1\\s?X\\s?)?(${DIGIT}{1,3})\\s*(?:TAB|CAP|['’]?S\\b|N\\b)[A-Z]*`
     ),
     readCount,
   ],

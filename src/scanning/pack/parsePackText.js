@@ -13,6 +13,8 @@ const MIN_SHELF_LIFE_DAYS = 150;
 const MAX_SHELF_LIFE_DAYS = 5 * 366;
 // In line heights.
 const MAX_LABEL_DISTANCE = 6;
+// Of two candidates equally near, the lower one wins.
+const TIE_BREAK_DISTANCE = 0.1;
 
 const filterByType = (tokens, type) => tokens.filter(token => token.type === type);
 
@@ -31,7 +33,12 @@ const measureDistance = (first, second) =>
 
 const findNearest = (candidates, anchors) => {
   const getDistance = candidate =>
-    Math.min(...anchors.map(anchor => measureDistance(anchor, candidate)));
+    Math.min(
+      ...anchors.map(
+        anchor =>
+          measureDistance(anchor, candidate) + (candidate.y < anchor.y ? TIE_BREAK_DISTANCE : 0)
+      )
+    );
   return findMinimum(
     candidates.filter(candidate => getDistance(candidate) <= MAX_LABEL_DISTANCE),
     getDistance

@@ -32,6 +32,17 @@ describe.each(vectors)('$textLines', ({ textLines, expected }) => {
   });
 });
 
+test.each([
+  [['MFD.03/26EXP.02/28'], { expiry: '2028-02-29' }],
+  [['EXP 2028-02'], { expiry: '2028-02-29', mrpPaise: null }],
+  [['EXP. 02 2028'], { expiry: '2028-02-29' }],
+  [['MRP Rs. 33. 60 PER 1x15 TABLETS'], { mrpPaise: 3360, unitsPerPack: 15 }],
+  [['B.No. 104-25'], { batchNo: '104-25', mrpPaise: null }],
+  [['Sikkim-737', 'B.No.', 'FV2417'], { batchNo: 'FV2417' }],
+])('%j gives %j', (textLines, expected) => {
+  expect(parseLines(textLines)).toMatchObject(expected);
+});
+
 test('a manufacturing date alone gives no expiry', () => {
   expect(parseLines(['B.No. FV2417', 'MFG. 03/2026', 'EXP.']).expiry).toBeNull();
 });

@@ -9,7 +9,7 @@ from sqlalchemy import Connection, func, select
 from dawabahi.billing.models import Bill
 from dawabahi.core.schemas import ApiModel
 
-MAX_PART_BILL_COUNT = 20_000
+MAX_PART_BILL_COUNT = 10_000
 
 
 class DataPart(ApiModel):

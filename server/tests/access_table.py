@@ -108,6 +108,7 @@ CHANGE_ACCESS = {
     "bill.cancel": OWNER,
     "bill.create": MEMBERS,
     "cash_payout.create": MEMBERS,
+    "cash_payout.reverse": OWNER,
     "column_mapping.save": MEMBERS,
     "customer.save": MEMBERS,
     "day_closing.save": MEMBERS,

@@ -26,7 +26,10 @@ const scrollToTabs = ({ page }) =>
 const captureTabs = async device => {
   for (const [name, label] of Object.entries(TABS)) {
     await device.page.getByRole('tab', { name: label }).click();
-    await device.page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
+    await device.page
+      .getByRole('progressbar', { name: 'Loading' })
+      .first()
+      .waitFor({ state: 'hidden' });
     await scrollToTabs(device);
     await device.capture(name);
   }

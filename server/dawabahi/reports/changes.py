@@ -7,7 +7,7 @@ from dawabahi.core.schemas import Instant, LongText, Paise, PositivePaise, Signe
 from dawabahi.reports.models import CashPayout, DayClosing
 from dawabahi.sync.change_types import ChangeType, Payload
 from dawabahi.sync.errors import ChangeError
-from dawabahi.sync.rows import AuthoredRow, EditRow
+from dawabahi.sync.rows import AuthoredRow, EditRow, TransitionRow
 
 
 class DayClosingVersion(EditRow):
@@ -43,7 +43,20 @@ class CashPayoutPayload(Payload):
     cash_payouts: tuple[CashPayoutRow]
 
 
+class CashPayoutReversal(TransitionRow):
+    record_class = CashPayout
+    author_column = "reversed_by"
+
+    reversed_at: Instant
+    reversed_by: UUID
+
+
+class CashPayoutReversePayload(Payload):
+    cash_payouts: tuple[CashPayoutReversal]
+
+
 REPORT_CHANGE_TYPES = [
     ChangeType("day_closing.save", DayClosingSavePayload),
     ChangeType("cash_payout.create", CashPayoutPayload),
+    ChangeType("cash_payout.reverse", CashPayoutReversePayload, is_owner_only=True),
 ]

@@ -24,6 +24,8 @@ class CashPayout(Authored, SyncedRecord):
     amount_paise: Mapped[int]
     note: Mapped[str]
     business_date: Mapped[date]
+    reversed_at: Mapped[int | None]
+    reversed_by: Mapped[UUID | None]
 
 
 class StockAlert(Base):

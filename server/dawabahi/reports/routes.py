@@ -51,7 +51,7 @@ def _get_last_sync_times(
         .where(Device.store_id.in_(store_ids), Device.removed_at.is_(None))
         .group_by(Device.store_id)
     )
-    return dict(session.execute(statement).tuples().all())
+    return dict(session.execute(statement).all())
 
 
 @router.get("/dashboard")

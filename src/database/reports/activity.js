@@ -29,7 +29,7 @@ const SOURCE_BY_KIND = {
     FROM payments WHERE reversedAt IS NOT NULL ORDER BY reversedAt DESC`,
   payout: `
     SELECT id, createdAt, createdBy, NULL, note, NULL, amountPaise, NULL
-    FROM cashPayouts ORDER BY businessDate DESC, createdAt DESC`,
+    FROM cashPayouts WHERE reversedAt IS NULL ORDER BY businessDate DESC, createdAt DESC`,
 };
 
 export const ACTIVITY_KINDS = Object.keys(SOURCE_BY_KIND);

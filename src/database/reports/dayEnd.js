@@ -3,17 +3,20 @@ import { RuleError } from '../../domain/errors';
 import { createId, deriveId } from '../../domain/ids';
 import { MAX_AMOUNT_PAISE } from '../../domain/money';
 import { getRangeTimes } from '../../domain/reportPeriods';
+import { assertIsOwner } from '../../domain/roles';
 import { runWrite } from '../changes';
+import { getRow } from '../rows';
 
 import { IS_ACTIVE_BILL } from './salesFormula';
 
 const isDuringDay = column => `${column} >= startTime AND ${column} < endTime`;
 
-const selectPaymentFlows = (table, kind, sign) => `
-  SELECT createdBy, '${kind}', mode, ${sign} * amountPaise
+// Only the owner can reverse a payment, but it corrects the drawer of the user who recorded it.
+const selectPaymentFlows = (table, kind, sign, mode = 'mode') => `
+  SELECT createdBy, '${kind}', ${mode}, ${sign} * amountPaise
   FROM day CROSS JOIN ${table} ON businessDate = date
   UNION ALL
-  SELECT reversedBy, '${kind}', mode, ${-sign} * amountPaise
+  SELECT createdBy, '${kind}', ${mode}, ${-sign} * amountPaise
   FROM day CROSS JOIN ${table} ON ${isDuringDay('reversedAt')}`;
 
 // Money counts on the day that it moved, for the user who moved it. A bill keeps its tenders after
@@ -34,9 +37,7 @@ const MONEY_FLOWS_SQL = `
     FROM day CROSS JOIN saleReturns ON ${isDuringDay('createdAt')}
     UNION ALL ${selectPaymentFlows('payments', 'dues', 1)}
     UNION ALL ${selectPaymentFlows('supplierPayments', 'supplierPayment', -1)}
-    UNION ALL
-    SELECT createdBy, 'payout', 'cash', -amountPaise
-    FROM day CROSS JOIN cashPayouts ON businessDate = date)
+    UNION ALL ${selectPaymentFlows('cashPayouts', 'payout', -1, "'cash'")})
   SELECT userId, kind, mode, sum(amountPaise) AS amountPaise FROM flows
   GROUP BY userId, kind, mode`;
 
@@ -112,4 +113,16 @@ export const createCashPayout = (context, { amountPaise, note }) =>
     assertValidAmount(amountPaise, 1);
     const payout = { id: createId(), amountPaise, note, businessDate: write.today, ...write.stamp };
     await write.commit('cash_payout.create', { cashPayouts: [payout] });
+  });
+
+/** Takes back a payout that was entered by mistake. Does nothing to a reversed one. */
+export const reverseCashPayout = (context, { payoutId }) =>
+  runWrite(context, async write => {
+    assertIsOwner(context.user);
+    const { reversedAt } = await getRow(write.tx, 'cashPayouts', payoutId);
+    if (reversedAt === null) {
+      await write.commit('cash_payout.reverse', {
+        cashPayouts: [{ id: payoutId, reversedAt: write.now, reversedBy: context.user.id }],
+      });
+    }
   });

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useStoreContext } from '../../hooks/useStoreContext';
-import { formatDateTime } from '../../localization';
 import { Banner, FilterChips, QueryView, Screen, SearchField } from '../../widgets';
 import { OwnerOnlyScreen } from '../settings/OwnerOnlyScreen';
 
@@ -29,7 +28,7 @@ const DayFigures = ({ day }) => {
               isFullBleed
               icon="cloud-off-outline"
               title={t('dashboard.staleTitle', { age: formatAge(clock.now() - generatedAt) })}
-              message={t('dashboard.staleMessage', { time: formatDateTime(generatedAt) })}
+              message={t('dashboard.staleMessage')}
               actionLabel={t('common:actions.retry')}
               onAction={reload}
             />

@@ -41,9 +41,12 @@ export const REPORT_STATEMENTS = [
     note TEXT NOT NULL,
     businessDate TEXT NOT NULL,
     createdAt INTEGER NOT NULL,
-    createdBy TEXT NOT NULL
+    createdBy TEXT NOT NULL,
+    reversedAt INTEGER,
+    reversedBy TEXT
   )`,
   'CREATE INDEX cashPayoutsByDate ON cashPayouts (businessDate, createdAt)',
+  'CREATE INDEX cashPayoutsByReversal ON cashPayouts (reversedAt) WHERE reversedAt IS NOT NULL',
 
   // Day-end and Activity read these documents by the time at which the money moved.
   'CREATE INDEX paymentsByReversal ON payments (reversedAt) WHERE reversedAt IS NOT NULL',

@@ -1,17 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import {
-  formatMoneyShort,
-  formatQuantity,
-  formatTimeOfDay,
-  joinDetails,
-} from '../../../localization';
+import { formatMoneyShort, formatTimeOfDay, joinDetails } from '../../../localization';
 import { RouteName } from '../../../navigation/routeNames';
 import { AppText, IconTile, ListRow } from '../../../widgets';
+import { formatQuantityWithUnit } from '../reportFormats';
 
 const MONEY = { formatValue: value => formatMoneyShort(value) };
-const QUANTITY = { formatValue: formatQuantity };
+const QUANTITY = { formatValue: formatQuantityWithUnit };
 const BATCH_ROUTE = { routeName: RouteName.BATCH, parameter: 'batchId' };
 
 const PRESENTATION_BY_KIND = {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { sumField } from '../../../domain/money';
 import { calculateRatio } from '../../../domain/reportPeriods';
 import { formatPercent } from '../../../localization';
-import { radius, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { AppText, Card, Inline, ProgressMeter, Stack } from '../../../widgets';
 
 const MAX_BAR_COUNT = 8;
@@ -53,5 +53,5 @@ export const StoreComparison = ({ stores }) => {
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.lg },
   name: { flex: 1 },
-  bar: { height: 10, borderRadius: radius.pill },
+  bar: { height: 10 },
 });

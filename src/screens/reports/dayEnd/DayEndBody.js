@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { sumTakings } from '../../../domain/dayEnd';
 import { sumField } from '../../../domain/money';
-import { formatMoneyShort, formatTimeOfDay } from '../../../localization';
-import { Card, ListRow, SectionHeading } from '../../../widgets';
+import { formatMoneyShort } from '../../../localization';
+import { Card, ListRow } from '../../../widgets';
 import { ColumnsBody } from '../ColumnsBody';
 
 import { describeCashDifference } from './cashDifference';
 import { CashDrawerCard } from './CashDrawerCard';
 import { ClosingBanner } from './ClosingBanner';
+import { PayoutList } from './PayoutList';
 import { TakingsSummary } from './TakingsSummary';
 
 const UserList = ({ userDays, onSelectUser }) => {
@@ -26,25 +27,6 @@ const UserList = ({ userDays, onSelectUser }) => {
         />
       ))}
     </Card>
-  );
-};
-
-const PayoutList = ({ payouts }) => {
-  const { t } = useTranslation('reports');
-  return (
-    <>
-      <SectionHeading title={t('dayEnd.cashFlows.payout')} />
-      <Card isFlush>
-        {payouts.map(({ id, note, createdAt, amountPaise }) => (
-          <ListRow
-            key={id}
-            title={note}
-            subtitle={formatTimeOfDay(createdAt)}
-            value={formatMoneyShort(amountPaise)}
-          />
-        ))}
-      </Card>
-    </>
   );
 };
 

@@ -1,16 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { formatDayAndMonth, formatMoney, formatQuantity, joinDetails } from '../../../localization';
+import { formatDayAndMonth, joinDetails } from '../../../localization';
 import { RouteName } from '../../../navigation/routeNames';
 import { ListRow } from '../../../widgets';
-import { formatRupees, getMarginFigures } from '../reportFormats';
-
-// From this amount, paise are noise in a list of totals.
-const MIN_ROUNDED_PAISE = 1000_00;
-
-const formatListAmount = amountPaise =>
-  (Math.abs(amountPaise) < MIN_ROUNDED_PAISE ? formatMoney : formatRupees)(amountPaise);
+import { formatQuantityWithUnit, formatRupees, getMarginFigures } from '../reportFormats';
 
 const MedicineLinkRow = ({ medicine, ...props }) => {
   const navigation = useNavigation();
@@ -26,7 +20,7 @@ const MedicineLinkRow = ({ medicine, ...props }) => {
 /** A `listItemSales` row. Its figure is the one that the list is ranked by. */
 export const ItemSalesRow = ({ item, options: { ranking } }) => {
   const { t } = useTranslation('reports');
-  const quantityText = formatQuantity(item.quantity, item);
+  const quantityText = formatQuantityWithUnit(item.quantity, item);
   const salesText = formatRupees(item.grossPaise);
   return ranking === 'sales' ? (
     <MedicineLinkRow medicine={item} subtitle={quantityText} value={salesText} />
@@ -34,7 +28,7 @@ export const ItemSalesRow = ({ item, options: { ranking } }) => {
     <MedicineLinkRow
       medicine={item}
       subtitle={joinDetails(quantityText, t('items.sales', { amount: salesText }))}
-      {...getMarginFigures(item, formatListAmount)}
+      {...getMarginFigures(item)}
     />
   );
 };
@@ -52,7 +46,7 @@ export const BillMarginRow = ({ item: bill }) => {
         bill.buyerName,
         t(bill.returnedPaise > 0 ? 'bills.afterReturns' : 'items.sales', { amount })
       )}
-      {...getMarginFigures(bill, formatListAmount)}
+      {...getMarginFigures(bill)}
       onPress={() => navigation.navigate(RouteName.INVOICE, { billId: bill.id })}
     />
   );
@@ -65,7 +59,7 @@ export const UnsoldStockRow = ({ item }) => {
     <MedicineLinkRow
       medicine={item}
       subtitle={joinDetails(
-        formatQuantity(item.quantity, item),
+        formatQuantityWithUnit(item.quantity, item),
         item.expiry && t('unsold.expiry', { expiry: item.expiry })
       )}
       value={formatRupees(item.mrpPaise)}

@@ -13,6 +13,9 @@ from dawabahi.stock.models import Batch, Medicine
 from dawabahi.stores.models import Store, StoreCounters
 from dawabahi.sync.writer import match_any
 
+# Bounds one run of the background job, so that it does not delay mail.
+MAX_REFRESHED_STORE_COUNT = 50
+
 
 def _list_changed_medicine_ids(session: Session, store_id: UUID, sequence: int) -> set[UUID]:
     statement = union(
@@ -97,3 +100,16 @@ def count_stock_alerts(
         for summary, sequence in rows:
             _refresh_summary(session, summary, stores_by_id[summary.store_id], today, sequence)
     return {summary.store_id: summary for summary, _ in rows}
+
+
+def refresh_outdated_summaries(session: Session, today: date) -> None:
+    """Recount stores last counted before `today`, which spares a dashboard the day's full pass."""
+    statement = (
+        select(Store)
+        .join(StockAlertSummary, StockAlertSummary.store_id == Store.store_id)
+        .where(StockAlertSummary.business_date < today)
+        .limit(MAX_REFRESHED_STORE_COUNT)
+    )
+    for store in session.scalars(statement).all():
+        count_stock_alerts(session, [store], today)
+        session.commit()

@@ -4,6 +4,7 @@ from sqlalchemy import update
 
 from dawabahi.core.clock import get_business_date, get_current_instant
 from dawabahi.reports.models import StockAlertSummary
+from dawabahi.reports.stock_alerts import refresh_outdated_summaries
 from dawabahi.stores.models import Device
 from tests.support import create_invite, create_store, read_json, register_device
 from tests.sync_support import (
@@ -111,6 +112,16 @@ def test_counts_of_an_earlier_day_are_not_reused(owner, session):
     session.commit()
 
     assert get_alert_counts(owner) == (1, 0)
+
+
+def test_the_background_job_recounts_stock_that_expired_overnight(owner, session):
+    add_stock(owner, expiry_day_count=0, reorderLevel=5)
+    counts_today = get_alert_counts(owner)
+
+    refresh_outdated_summaries(session, get_date_after(1))
+
+    summary = session.get(StockAlertSummary, owner.store_id)
+    assert [counts_today, (summary.low_stock_count, summary.expiring_count)] == [(0, 1), (1, 0)]
 
 
 def test_the_last_sync_is_the_counters_and_not_the_callers(owner, staff, session):

@@ -83,7 +83,7 @@ export const searchMedicines = async (
 
   const tiersById = new Map();
   await collectMatches(database, listLiteralTiers(search), tiersById, options);
-  if (Array.from(tiersById.values()).every(tier => tier.isInfix)) {
+  if (tiersById.size < limit && Array.from(tiersById.values()).every(tier => tier.isInfix)) {
     const tiers = listTypoTiers(search, await findCorrections(database, words));
     await collectMatches(database, tiers, tiersById, options);
   }

@@ -106,6 +106,9 @@ export const SEARCH_STATEMENTS = [
     name, content = '', contentless_delete = 1, detail = none,
     tokenize = 'trigram case_sensitive 1'
   )`,
+  // FTS5 scans a page from its start, so a term is found faster in pages below the default 4 kB.
+  "INSERT INTO searchWords (searchWords, rank) VALUES ('pgsz', 1000)",
+  "INSERT INTO searchTrigrams (searchTrigrams, rank) VALUES ('pgsz', 1000)",
 
   // Every word that was ever indexed, numbers aside. A word no longer in use matches nothing.
   'CREATE TABLE searchVocabulary (word TEXT PRIMARY KEY) WITHOUT ROWID',

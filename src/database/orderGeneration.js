@@ -1,3 +1,4 @@
+import { RuleError } from '../domain/errors';
 import { getItemKey } from '../domain/orders';
 import { calculateOrderPackCount } from '../domain/reorder';
 import { assertIsOwner } from '../domain/roles';
@@ -9,6 +10,7 @@ import { getOrderedItemKeys, prepareDraftRows } from './orderDrafts';
 import { getRow } from './rows';
 import { listOpenShortages } from './shortages';
 import { createStockFilter } from './stockFilters';
+import { getSyncState } from './syncState';
 
 /** Maps each medicine to its preferred supplier, else the last to supply it. Archived ones aside. */
 const getSupplierIds = async (database, medicineIds) => {
@@ -55,6 +57,10 @@ export const generateOrders = context =>
   runWrite(context, async write => {
     assertIsOwner(context.user);
     const { tx, today } = write;
+    // Open orders arrive with the history, and their items must not be ordered twice.
+    if ((await getSyncState(tx)).historyCursor > 0) {
+      throw new RuleError('purchases:errors.historyDownloading');
+    }
     const lines = (await listLowStockMedicines(tx, { today })).map(medicine => ({
       medicineId: medicine.id,
       name: medicine.name,

@@ -93,6 +93,12 @@ describe('Generate', () => {
     expect(await listOpenShortages(database)).toEqual([]);
   });
 
+  test('is refused while earlier orders are still downloading', async () => {
+    await database.run('UPDATE syncState SET historyCursor = 5');
+    const expected = { code: 'purchases:errors.historyDownloading' };
+    await expect(generateOrders(context)).rejects.toMatchObject(expected);
+  });
+
   test('is refused to staff', async () => {
     const staff = await createTestContext({ role: 'staff' });
     const expected = { code: 'suppliers:errors.ownerOnly' };

@@ -139,6 +139,13 @@ describe('editing a purchase', () => {
     expect(await isDraftOutdated(database, draft)).toBe(true);
   });
 
+  test('says so if its batch has not been downloaded yet', async () => {
+    const { purchaseId } = await addOneLine();
+    await database.run('DELETE FROM batches');
+    const expected = { code: 'purchases:errors.historyDownloading' };
+    await expect(openTestPurchase(context, purchaseId)).rejects.toMatchObject(expected);
+  });
+
   test('records a changed MRP as a price change', async () => {
     const { purchaseId } = await addOneLine();
     await editTestPurchase(context, purchaseId, { mrpPaise: 12000 });

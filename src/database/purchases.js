@@ -1,4 +1,5 @@
 import { addDays, getStartOfDate } from '../domain/dates';
+import { RuleError } from '../domain/errors';
 import { foldLookalikes } from '../parsing/confusables';
 
 import { listRowsById } from './rows';
@@ -40,6 +41,10 @@ export const joinBatchRows = async (database, lines) => {
   const medicinesById = await listById('medicines', medicineIds);
   return lines.map(line => {
     const batch = batchesById.get(line.batchId);
+    // A new device receives emptied batches with the history, which may still be downloading.
+    if (!batch) {
+      throw new RuleError('purchases:errors.historyDownloading');
+    }
     return { ...line, batch, medicine: medicinesById.get(batch.medicineId) };
   });
 };

@@ -7,7 +7,7 @@ import { useAsyncAction } from './useAsyncAction';
 
 /** Returns a function that opens the dialler, or shows the number on a device without one. */
 export const useCallPhone = () => {
-  const { t } = useTranslation('doctors');
+  const { t } = useTranslation();
   const { linking } = useServices();
   const { showToast } = useToast();
   const [callPhone] = useAsyncAction(async phone => {

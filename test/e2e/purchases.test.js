@@ -29,6 +29,8 @@ test('a purchase line is typed from the keyboard alone, cell after cell', async 
   await device.page.locator('[aria-label^="Batch, Dolo"]:focus').waitFor();
 
   for (const text of ['d4417', '1299', '10+1', '20', '33.6', '15', '5', '', '10']) {
+    // react-native-web selects a focused input's text in a timer, which would replace early keys.
+    await device.page.evaluate(() => new Promise(resolve => setTimeout(resolve)));
     await keyboard.type(text);
     await keyboard.press('Enter');
   }

@@ -22,6 +22,7 @@ import {
   Screen,
   useToast,
 } from '../../widgets';
+import { HistoryBanner } from '../reports/HistoryBanner';
 import { OwnerOnlyScreen } from '../settings/OwnerOnlyScreen';
 
 const COVER_DAY_COUNTS = [7, 15, 30];
@@ -103,6 +104,7 @@ const SuggestionList = ({ navigation }) => {
   );
   return (
     <Screen title={t('suggestions.title')} toolbar={toolbar} footer={footer}>
+      <HistoryBanner />
       <QueryList
         query={{ ...sales, data: suggestions }}
         extraData={selection}

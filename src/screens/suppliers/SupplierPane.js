@@ -26,6 +26,7 @@ import {
   Stack,
   useConfirm,
 } from '../../widgets';
+import { HistoryBanner } from '../reports/HistoryBanner';
 
 import { SupplierCreditSheet, SupplierPaymentSheet } from './LedgerSheets';
 import { ReturnNoteSheet } from './ReturnNoteSheet';
@@ -102,6 +103,7 @@ const SupplierAccount = ({ supplier }) => {
       actions={actions}
       footer={footer}
     >
+      <HistoryBanner />
       <QueryList
         query={entries}
         ListHeaderComponent={

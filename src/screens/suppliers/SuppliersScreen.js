@@ -21,6 +21,7 @@ import {
   SearchField,
   TwoPane,
 } from '../../widgets';
+import { HistoryBanner } from '../reports/HistoryBanner';
 
 import { getBalanceLabel } from './balanceText';
 import { SupplierPane } from './SupplierPane';
@@ -100,6 +101,7 @@ export const SuppliersScreen = ({ navigation }) => {
           toolbar={toolbar}
           floatingAction={!isEmpty && <FloatingAction label={t('add')} onPress={openForm} />}
         >
+          <HistoryBanner />
           <QueryList
             query={suppliers}
             searchText={searchText}

@@ -92,6 +92,20 @@ export const scenes = [
         }),
     }
   ),
+  createScene(
+    'archived',
+    'emptyStore',
+    async device => {
+      const { press, waitForText } = device;
+      await openBuyer(device, 'Vikram Joshi');
+      await press('More actions');
+      await device.capture('menu');
+      await press('Archive customer');
+      await press('Statement');
+      await waitForText('Archived: hidden');
+    },
+    { arrange: context => saveCustomer(context, { name: 'Vikram Joshi', phone: '9000000108' }) }
+  ),
   createScene('appointments', 'owner', async ({ press, waitForText, capture }) => {
     await press('Appointments');
     await waitForText('Bring last reports');

@@ -3,12 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { listCustomerBills } from '../../../database/customerHistory';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
-import {
-  formatCalendarDate,
-  formatMoneyShort,
-  formatPaymentMode,
-  joinDetails,
-} from '../../../localization';
+import { formatCalendarDate, formatMoneyShort, formatPaymentMode } from '../../../localization';
 import { RouteName } from '../../../navigation/routeNames';
 import { AppText, EmptyState, IconAction, ListRow, QueryList } from '../../../widgets';
 
@@ -32,7 +27,8 @@ export const CustomerBillList = ({ customer, header }) => {
 
   const renderBill = ({ item: bill }) => (
     <ListRow
-      title={joinDetails(formatCalendarDate(bill.createdAt), bill.number)}
+      title={formatCalendarDate(bill.createdAt)}
+      subtitle={bill.number}
       value={formatMoneyShort(bill.totalPaise)}
       tag={getPaymentTag(bill, t)}
       isMuted={bill.status === 'cancelled'}
@@ -46,7 +42,7 @@ export const CustomerBillList = ({ customer, header }) => {
         />
       }
     >
-      <AppText variant="small" color="secondaryText" numberOfLines={2}>
+      <AppText variant="small" numberOfLines={2}>
         {bill.itemNames}
       </AppText>
     </ListRow>

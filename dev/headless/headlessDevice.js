@@ -12,23 +12,31 @@ import { signIn } from './accounts';
 export const getContextUser = ({ user, role }) => ({ id: user.id, name: user.name, role });
 
 /**
- * Signs `account` in on a new device without screens, and downloads its store.
+ * Signs `account` in on a new device without screens. Its store is not downloaded yet.
  *
  * @param {import('./accounts').Account} account
  */
-export const openHeadlessDevice = async (apiUrl, account, deviceName = 'Back office') => {
+export const createHeadlessDevice = async (apiUrl, account, { deviceName, sqlite }) => {
   const services = {
     ...createStorageServices(createMemoryStorage()),
     config: { apiUrl, deviceName },
     clock: { now: Date.now },
-    sqlite: createNodeSqlite(),
+    sqlite,
     files,
   };
   const tokenStore = createTokenStore(services.keychain);
   await tokenStore.saveTokens(await signIn(apiUrl, account));
   const { api } = createApiClient({ apiUrl, tokenStore, onSessionExpired: () => {} });
   const storeFile = await createStoreFiles(services).open(account.storeId);
-  const syncClient = createSyncClient({ storeFile, api, services });
+  return { api, tokenStore, storeFile, syncClient: createSyncClient({ storeFile, api, services }) };
+};
+
+/** Signs `account` in on a new device with an in-memory database, and downloads its store. */
+export const openHeadlessDevice = async (apiUrl, account, deviceName = 'Back office') => {
+  const { api, storeFile, syncClient } = await createHeadlessDevice(apiUrl, account, {
+    deviceName,
+    sqlite: createNodeSqlite(),
+  });
 
   /** Pushes and pulls. Throws if the server did not apply every change. */
   const synchronize = async () => {

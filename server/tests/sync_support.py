@@ -71,13 +71,18 @@ def apply_changes(caller, *changes):
     assert [result for result in results if result["status"] != "applied"] == []
 
 
+def list_page_rows(page, table):
+    rows = page["rows"].get(table, {"values": []})
+    return [dict(zip(rows["columns"], values, strict=True)) for values in rows["values"]]
+
+
 def pull_page(caller, since=0, **params):
     params = {**get_sync_params(caller), "since": since, **params}
     return read_json(caller.get("/sync", params=params))
 
 
 def pull_rows(caller, table, since=0):
-    return pull_page(caller, since, limit=20_000)["rows"].get(table, [])
+    return list_page_rows(pull_page(caller, since, limit=20_000), table)
 
 
 def pull_row(caller, table, row_id):

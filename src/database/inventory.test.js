@@ -132,8 +132,14 @@ test('counts equal those computed from the rows, whatever order the rows arrive 
     quantity: fc.integer({ min: -6, max: 12 }),
   });
   const step = fc.oneof(
-    medicine.map(row => tx => upsertRows(tx, 'medicines', Object.keys(row), [row])),
-    batch.map(row => tx => upsertRows(tx, 'batches', Object.keys(row), [row])),
+    medicine.map(
+      row => tx =>
+        upsertRows(tx, 'medicines', { columns: Object.keys(row), values: [Object.values(row)] })
+    ),
+    batch.map(
+      row => tx =>
+        upsertRows(tx, 'batches', { columns: Object.keys(row), values: [Object.values(row)] })
+    ),
     batch.map(
       row => tx => tx.run('UPDATE batches SET quantity = ? WHERE id = ?', [row.quantity, row.id])
     ),

@@ -30,7 +30,9 @@ const addMedicines = async names => {
 
 const downloadMedicines = rows =>
   context.database.transaction(async tx => {
-    await upsertRows(tx, 'medicines', Object.keys(rows[0]), rows);
+    const columns = Object.keys(rows[0]);
+    const values = rows.map(row => columns.map(column => row[column]));
+    await upsertRows(tx, 'medicines', { columns, values });
     await refreshDerivedTables(tx, ['medicines']);
   });
 

@@ -1,6 +1,10 @@
 // Set-based statements over lists of rows. Each list is bound as one JSON parameter. Table and
 // column names are interpolated, so they must come from the code or from the schema.
 
+// `json_each` renders `value` as text at every mention. The offset keeps SQLite from flattening
+// this subquery, so each row is converted once, to a form that needs no parsing.
+const JSON_ROWS = '(SELECT jsonb(value) AS value FROM json_each(?) LIMIT -1 OFFSET 0)';
+
 const selectJsonColumns = columns => columns.map(column => `value ->> '$.${column}'`).join(', ');
 
 const listColumns = row => Object.keys(row).filter(column => row[column] !== undefined);
@@ -30,7 +34,7 @@ export const listRowsById = (database, table, ids) =>
 export const insertRows = async (tx, table, rows) => {
   for (const { columns, groupRows } of groupByColumns(rows)) {
     await tx.run(
-      `INSERT INTO ${table} (${columns}) SELECT ${selectJsonColumns(columns)} FROM json_each(?)`,
+      `INSERT INTO ${table} (${columns}) SELECT ${selectJsonColumns(columns)} FROM ${JSON_ROWS}`,
       [JSON.stringify(groupRows)]
     );
   }
@@ -50,16 +54,25 @@ export const updateRows = async (tx, table, rows) => {
   }
 };
 
-/** Inserts or overwrites whole rows. A stored row that is already equal is not written. */
-export const upsertRows = (tx, table, columns, rows) => {
-  const changedColumns = columns.filter(column => column !== 'id');
+/**
+ * Inserts or overwrites whole rows, each a list of `values` in the order of `columns`. A stored row
+ * that is already equal is not written. Columns that `table` lacks are skipped, as is an unknown
+ * table, so these names may come from the server.
+ */
+export const upsertRows = async (tx, table, { columns, values }) => {
+  const tableColumns = await tx.all('SELECT name FROM pragma_table_info(?)', [table]);
+  const knownColumns = tableColumns.map(({ name }) => name).filter(name => columns.includes(name));
+  if (knownColumns.length === 0) {
+    return;
+  }
+  const selectedValues = knownColumns.map(column => `value ->> '$[${columns.indexOf(column)}]'`);
+  const changedColumns = knownColumns.filter(column => column !== 'id');
   const newValues = changedColumns.map(column => `excluded.${column}`);
-  return tx.run(
-    `INSERT INTO ${table} (${columns})
-     SELECT ${selectJsonColumns(columns)} FROM json_each(?) WHERE true
+  await tx.run(
+    `INSERT INTO ${table} (${knownColumns}) SELECT ${selectedValues} FROM ${JSON_ROWS} WHERE true
      ON CONFLICT (id) DO UPDATE SET (${changedColumns}) = (${newValues})
      WHERE (${changedColumns}) IS NOT (${newValues})`,
-    [JSON.stringify(rows)]
+    [JSON.stringify(values)]
   );
 };
 

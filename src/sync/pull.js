@@ -14,12 +14,7 @@ const writePage = async (tx, rowsByTable) => {
   }
   overlayLocalChanges(rowsByTable, await listUnacknowledgedChanges(tx));
   for (const table of tables) {
-    const rows = rowsByTable[table];
-    const localColumns = await tx.all('SELECT name FROM pragma_table_info(?)', [table]);
-    const columns = localColumns.map(({ name }) => name).filter(name => name in rows[0]);
-    if (columns.length > 0) {
-      await upsertRows(tx, table, columns, rows);
-    }
+    await upsertRows(tx, table, rowsByTable[table]);
   }
   await refreshDerivedTables(tx, tables);
 };

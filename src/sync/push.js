@@ -6,7 +6,7 @@ import { rewindCursor } from '../database/syncState';
 export const MAX_BATCH_LENGTH = 200;
 
 // Small enough to upload within the request timeout on a slow link.
-const MAX_BATCH_CHARACTERS = 400_000;
+export const MAX_BATCH_CHARACTERS = 400_000;
 
 const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 const LOCAL_STATUS_BY_RESULT = { applied: 'acknowledged', waiting: 'waiting', refused: 'failed' };

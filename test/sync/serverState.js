@@ -8,7 +8,10 @@ export const fetchServerRows = async ({ api, database, account }) => {
   while (page.hasMore) {
     const params = { storeId: account.storeId, deviceId, epoch, since: page.cursor, limit: 20_000 };
     page = (await api.get('/sync', { params })).data;
-    for (const [table, rows] of Object.entries(page.rows)) {
+    for (const [table, { columns, values }] of Object.entries(page.rows)) {
+      const rows = values.map(row =>
+        Object.fromEntries(columns.map((column, index) => [column, row[index]]))
+      );
       rowsByTable[table] = [...(rowsByTable[table] ?? []), ...rows];
     }
   }

@@ -3,7 +3,7 @@
 from typing import Any, ClassVar
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKeyConstraint, Index, MetaData, Table, Text
+from sqlalchemy import BigInteger, ForeignKeyConstraint, Index, MetaData, Table, Text, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
@@ -53,8 +53,16 @@ class Authored:
     created_by: Mapped[UUID]
 
 
-def create_store_index(*column_names: str, **options: Any) -> Index:
-    return Index(None, "store_id", *column_names, **options)
+def create_store_index(
+    column_name: str, where: str | None = None, name: str | None = None
+) -> Index:
+    """Return a partial index, by default of the rows whose `column_name` is not null.
+
+    Only a query that compares that column can then use it. Without current statistics, PostgreSQL
+    would otherwise also choose it to find one id, and read every row of the store.
+    """
+    predicate = text(where or f"{column_name} IS NOT NULL")
+    return Index(name, "store_id", column_name, postgresql_where=predicate)
 
 
 def create_sync_constraints(**table_name_by_column: str) -> tuple[Any, ...]:

@@ -17,7 +17,12 @@ class Medicine(Editable, SyncedRecord):
     __tablename__ = "medicines"
     __table_args__ = (
         *create_sync_constraints(preferred_supplier_id="suppliers"),
-        Index("ix_medicines_store_id_sort_name", "store_id", text('lower(name COLLATE "C")')),
+        Index(
+            "ix_medicines_store_id_sort_name",
+            "store_id",
+            text('lower(name COLLATE "C")'),
+            postgresql_where=text("name IS NOT NULL"),
+        ),
     )
 
     name: Mapped[str]
@@ -53,6 +58,7 @@ class Batch(Editable, SyncedRecord):
             medicine_id="medicines", supplier_id="suppliers", purchase_id="purchases"
         ),
         create_store_index("medicine_id"),
+        create_store_index("sequence", where="quantity = 0", name="ix_batches_empty"),
     )
 
     medicine_id: Mapped[UUID]
@@ -72,7 +78,7 @@ class StockAdjustment(Authored, SyncedRecord):
     __tablename__ = "stock_adjustments"
     __table_args__ = (
         *create_sync_constraints(batch_id="batches", target_batch_id="batches"),
-        create_store_index("batch_id", postgresql_where=text("kind = 'count'")),
+        create_store_index("batch_id", where="kind = 'count'"),
     )
 
     batch_id: Mapped[UUID]

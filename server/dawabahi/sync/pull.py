@@ -5,6 +5,7 @@ A new device passes the store's sequence number at its registration as `history_
 history up to that number is left out of its pulls, and follows through `read_history_page`.
 """
 
+import json
 from collections.abc import Callable
 from uuid import UUID
 
@@ -21,7 +22,7 @@ from sqlalchemy import (
     bindparam,
     cast,
     func,
-    literal,
+    literal_column,
     or_,
     select,
     true,
@@ -75,7 +76,8 @@ def _filter_current_rows(table: Table) -> ColumnElement[bool]:
 
 def _filter_history_rows(table: Table) -> ColumnElement[bool] | None:
     if table is Batch.__table__:
-        return table.c.quantity == 0
+        # Rendered inline, so that the partial index applies to a prepared statement.
+        return table.c.quantity == literal_column("0")
     return true() if table.name in HISTORY_TABLE_NAMES else None
 
 
@@ -110,23 +112,20 @@ def _build_page_end_query(filter_table: TableFilter, *, is_descending: bool) -> 
     return select(sequences).order_by(sort_by(sequences.c.sequence)).offset(ROW_LIMIT - 1).limit(1)
 
 
-def _select_json_members(table: Table, condition: ColumnElement[bool]) -> ColumnElement[str]:
-    """Select `"tableName":[rows]`, or null if no row matches."""
-    columns = [
-        column.label(to_camel(column.name))
-        for column in table.columns
-        if column.name not in INTERNAL_COLUMN_NAMES
-    ]
-    rows = select(*columns).where(condition).subquery()
-    json_rows = cast(func.json_agg(rows.table_valued()), Text)
-    member_name = literal(f'"{to_camel(table.name)}":', Text, literal_execute=True)
-    return select(member_name + json_rows).scalar_subquery()
+def _select_json_member(table: Table, condition: ColumnElement[bool]) -> ColumnElement[str]:
+    """Select `"tableName":{"columns":[...],"values":[...]}`, or null if no row matches."""
+    columns = [column for column in table.columns if column.name not in INTERNAL_COLUMN_NAMES]
+    column_names = json.dumps([to_camel(column.name) for column in columns])
+    prefix = f'"{to_camel(table.name)}":{{"columns":{column_names},"values":'
+    values = cast(func.json_agg(func.json_build_array(*columns)), Text)
+    member = literal_column(f"'{prefix}'", Text) + values + literal_column("'}'", Text)
+    return select(member).where(condition).scalar_subquery()
 
 
 def _build_rows_query(filter_table: TableFilter) -> Executable:
     """Select the rows and the store's sequence number in one statement, and so in one snapshot."""
     members = [
-        _select_json_members(table, condition)
+        _select_json_member(table, condition)
         for table, condition in _build_conditions(filter_table).items()
     ]
     return select(StoreCounters.sequence, func.concat_ws(",", *members)).where(

@@ -14,7 +14,7 @@ from dawabahi.sync.models import AppliedChange
 from dawabahi.sync.references import KnownRecords
 from dawabahi.sync.schemas import Change, ChangeResult
 from dawabahi.sync.validation import Sender, ValidChange, validate_change
-from dawabahi.sync.writer import StoreWriter, match_any
+from dawabahi.sync.writer import StoreWriter
 
 logger = logging.getLogger(__name__)
 
@@ -44,13 +44,11 @@ def _load_sender(session: Session, member: Member, changes: list[Change]) -> Sen
 
 
 def _load_earlier_results(writer: StoreWriter, changes: list[Change]) -> Results:
-    statement = select(AppliedChange.id, AppliedChange.sequence).where(
-        AppliedChange.store_id == writer.store_id,
-        match_any(AppliedChange.id, [change.id for change in changes]),
-    )
+    change_ids = [change.id for change in changes]
+    applied_changes = writer.find_rows(AppliedChange.__table__, change_ids, "sequence")
     return {
         change_id: _create_applied_result(change_id, sequence)
-        for change_id, sequence in writer.connection.execute(statement)
+        for change_id, (sequence,) in applied_changes.items()
     }
 
 
@@ -58,7 +56,7 @@ def _apply_in_savepoint(writer: StoreWriter, changes: list[ValidChange]) -> Resu
     results: Results = {}
     admitted_changes = []
     with writer.connection.begin_nested():
-        records = KnownRecords(writer.connection, writer.store_id, changes)
+        records = KnownRecords(writer, changes)
         for change in changes:
             try:
                 records.admit_change(change)

@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Iterable, Iterator
 from uuid import UUID
 
-from sqlalchemy import Connection, exists, null, select
+from sqlalchemy import exists, select
 
 from dawabahi.metadata import metadata
 from dawabahi.stores.models import StoreCounters
@@ -13,7 +13,7 @@ from dawabahi.sync.ledger_rows import LedgerRow
 from dawabahi.sync.rows import EditRow, NewRow, RecordKey, Row
 from dawabahi.sync.tables import get_table_rules
 from dawabahi.sync.validation import ValidChange
-from dawabahi.sync.writer import match_any
+from dawabahi.sync.writer import StoreWriter, match_any
 
 # The time and change id of a record's winning edit. Both are None for a table without edits.
 EditVersion = tuple[int | None, UUID | None]
@@ -49,9 +49,10 @@ def _group_ids_by_table(keys: Iterable[RecordKey]) -> dict[str, set[UUID]]:
 class KnownRecords:
     """The records that a batch of changes names, loaded with one query per table."""
 
-    def __init__(self, connection: Connection, store_id: UUID, changes: list[ValidChange]) -> None:
-        self._connection = connection
-        self._store_id = store_id
+    def __init__(self, writer: StoreWriter, changes: list[ValidChange]) -> None:
+        self._writer = writer
+        self._connection = writer.connection
+        self._store_id = writer.store_id
         self._references = {
             change.id: {key for row in change.rows for key in _list_references(row)}
             for change in changes
@@ -67,12 +68,10 @@ class KnownRecords:
 
     def _load_versions(self, keys: set[RecordKey]) -> Iterator[tuple[RecordKey, EditVersion]]:
         for table_name, ids in _group_ids_by_table(keys).items():
-            columns = metadata.tables[table_name].c
-            statement = select(
-                columns.id, columns.get("edited_at", null()), columns.get("edit_change_id", null())
-            ).where(columns.store_id == self._store_id, match_any(columns.id, ids))
-            for record_id, edited_at, change_id in self._connection.execute(statement):
-                yield (table_name, record_id), (edited_at, change_id)
+            table = metadata.tables[table_name]
+            versions = self._writer.find_rows(table, ids, "edited_at", "edit_change_id")
+            for record_id, version in versions.items():
+                yield (table_name, record_id), version
 
     def _is_in_other_store(self, key: RecordKey) -> bool:
         table_name, record_id = key

@@ -3,14 +3,10 @@ from operator import or_
 from typing import Annotated, Any, Literal
 from uuid import UUID
 
-from pydantic import Field, PlainValidator, create_model
-from pydantic.alias_generators import to_pascal
-from sqlalchemy import Column, Table
-from sqlalchemy.dialects.postgresql import JSONB
+from pydantic import Field, PlainValidator
 
 from dawabahi.core.schemas import ApiModel, Instant, ShortText
 from dawabahi.sync.registry import CHANGE_TYPES
-from dawabahi.sync.tables import INTERNAL_COLUMN_NAMES, SYNCED_TABLES
 
 MAX_BATCH_LENGTH = 500
 
@@ -46,29 +42,9 @@ class PushResponse(ApiModel):
     results: list[ChangeResult] = Field(description="One per change, in the order sent.")
 
 
-def _get_field_type(column: Column[Any]) -> Any:
-    field_type = Any if isinstance(column.type, JSONB) else column.type.python_type
-    return field_type | None if column.nullable else field_type
-
-
-def _create_record_schema(table: Table) -> Any:
-    fields: dict[str, Any] = {
-        column.name: (_get_field_type(column), ...)
-        for column in table.columns
-        if column.name not in INTERNAL_COLUMN_NAMES
-    }
-    return create_model(f"{to_pascal(table.name)}Record", __base__=ApiModel, **fields)
-
-
-def _create_page_rows_schema() -> Any:
-    fields: dict[str, Any] = {
-        table.name: (list.__class_getitem__(_create_record_schema(table)), None)
-        for table in SYNCED_TABLES
-    }
-    return create_model("PageRows", __base__=ApiModel, **fields)
-
-
-PageRows = _create_page_rows_schema()
+class TableRows(ApiModel):
+    columns: list[str]
+    values: list[list[Any]] = Field(description="One list per row, in the order of `columns`.")
 
 
 class PageHeader(ApiModel):
@@ -78,4 +54,5 @@ class PageHeader(ApiModel):
     server_time: int
 
 
-PullResponse = create_model("PullResponse", __base__=PageHeader, rows=(PageRows, ...))
+class PullResponse(PageHeader):
+    rows: dict[str, TableRows] = Field(description="By table name; a table without rows is absent.")

@@ -25,11 +25,14 @@ from sqlalchemy import (
     column,
     func,
     literal,
+    literal_column,
+    null,
     select,
-    update,
+    true,
 )
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy.sql.selectable import LateralFromClause
 
 from dawabahi.core.models import JsonObject
 
@@ -65,19 +68,41 @@ def _build_insert(table: Table, column_names: tuple[str, ...]) -> Executable:
     )
 
 
+def _select_stored_row(table: Table, record_id: ColumnElement[Any]) -> LateralFromClause:
+    """Select the store's row `record_id`, to be joined to a list of ids.
+
+    The limit keeps this one primary key lookup per id. For a plain join, PostgreSQL reads every row
+    of the store whenever its statistics underestimate their number.
+    """
+    is_record = (table.c.store_id == STORE_ID_PARAMETER) & (table.c.id == record_id)
+    return select(table).where(is_record).limit(literal_column("1")).lateral()
+
+
 @lru_cache(STATEMENT_CACHE_SIZE)
 def _build_update(table: Table, column_names: tuple[str, ...], is_increment: bool) -> Executable:
+    """An upsert of the stored rows, because `UPDATE ... FROM` cannot use `_select_stored_row`."""
     rows = _select_json_rows(table, column_names)
-    values = {
-        name: table.c[name] + rows.c[name] if is_increment else rows.c[name]
+    stored = _select_stored_row(table, rows.c.id)
+    new_values: dict[str, ColumnElement[Any]] = {
+        name: stored.c[name] + rows.c[name] if is_increment else rows.c[name]
         for name in column_names
         if name != "id"
-    }
-    return (
-        update(table)
-        .where(table.c.store_id == STORE_ID_PARAMETER, table.c.id == rows.c.id)
-        .values(sequence=SEQUENCE_PARAMETER, **values)
+    } | {"sequence": SEQUENCE_PARAMETER}
+    new_rows = select(*(new_values.get(column.name, column) for column in stored.c))
+    statement = insert(table).from_select(
+        table.c.keys(), new_rows.select_from(rows.join(stored, true()))
     )
+    return statement.on_conflict_do_update(
+        constraint=table.primary_key, set_={name: statement.excluded[name] for name in new_values}
+    )
+
+
+@lru_cache(STATEMENT_CACHE_SIZE)
+def _build_lookup(table: Table, column_names: tuple[str, ...]) -> Executable:
+    rows = _select_json_rows(table, ["id"])
+    stored = _select_stored_row(table, rows.c.id)
+    columns = [stored.c.get(name, null()) for name in column_names]
+    return select(cast(stored.c.id, Text), *columns).select_from(rows.join(stored, true()))
 
 
 def _group_by_columns(
@@ -104,6 +129,16 @@ class StoreWriter:
             "new_sequence": self.sequence,
             "json_rows": to_json(rows).decode(),
         }
+
+    def find_rows(
+        self, table: Table, ids: Iterable[UUID], *column_names: str
+    ) -> dict[UUID, tuple[Any, ...]]:
+        """Return `column_names` of each stored row of `ids`. A column that `table` lacks is null."""
+        # Parsing each returned id would take longer than the query.
+        ids_by_text = {str(record_id): record_id for record_id in ids}
+        parameters = self._bind_rows([{"id": id_text} for id_text in ids_by_text])
+        rows = self.connection.execute(_build_lookup(table, column_names), parameters).all()
+        return {ids_by_text[row[0]]: row[1:] for row in rows}
 
     def insert_rows(self, table: Table, rows: Iterable[JsonObject]) -> set[str]:
         """Insert the rows whose id is new, and return those ids as text."""

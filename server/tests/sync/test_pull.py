@@ -9,6 +9,7 @@ from tests.sync_support import (
     build_change,
     create_id,
     get_sync_params,
+    list_page_rows,
     pull_page,
     pull_rows,
 )
@@ -41,7 +42,7 @@ def list_history_pages(caller, until, limit):
 
 
 def list_ids(pages, table, column="id"):
-    return [row[column] for page in pages for row in page["rows"].get(table, [])]
+    return [row[column] for page in pages for row in list_page_rows(page, table)]
 
 
 def test_pages_deliver_each_bill_once_in_order(owner, bill_ids):

@@ -15,8 +15,13 @@ const createSource = ({ filter, query = '' }) => {
   const words = normalizeSearchText(query).split(' ').filter(Boolean);
   const wordCondition = `AND instr(lower(
     concat_ws(' ', searchName, manufacturer, composition, hsn)), ?)`;
+  // A search may have to read every medicine, which is faster in stored order than by name.
+  const tables =
+    words.length > 0
+      ? 'medicines CROSS JOIN stockSummaries'
+      : 'stockSummaries CROSS JOIN medicines';
   return {
-    source: `stockSummaries CROSS JOIN medicines ON medicines.id = medicineId
+    source: `${tables} ON medicines.id = medicineId
       WHERE isArchived = 0 AND ${TAX_FILTER_CONDITIONS[filter]}
       ${words.map(() => wordCondition).join(' ')}`,
     parameters: words,

@@ -19,14 +19,9 @@ const SEARCH_TEXT = `lower(name || ' ' || coalesce(area, '') || ' ' || coalesce(
 // A positive balance is owed to the supplier.
 const SUPPLIERS_WITH_BALANCE = `(
   SELECT *, openingBalancePaise + purchasedPaise - paidPaise - creditedPaise AS balancePaise FROM (
-    SELECT suppliers.*,
-      (SELECT coalesce(sum(totalPaise), 0) FROM purchases WHERE supplierId = suppliers.id)
-        AS purchasedPaise,
-      (SELECT coalesce(sum(amountPaise), 0) FROM supplierPayments
-        WHERE supplierId = suppliers.id AND reversedAt IS NULL) AS paidPaise,
-      (SELECT coalesce(sum(totalPaise), 0) FROM supplierReturns WHERE supplierId = suppliers.id)
-        AS creditedPaise
-    FROM suppliers
+    SELECT suppliers.*, coalesce(purchasedPaise, 0) AS purchasedPaise,
+      coalesce(paidPaise, 0) AS paidPaise, coalesce(creditedPaise, 0) AS creditedPaise
+    FROM suppliers LEFT JOIN supplierTotals ON supplierId = id
   )
 )`;
 

@@ -7,6 +7,7 @@ import { addTestStock, getBatchQuantity } from '../../test/support/stockFixtures
 import { createTestContext } from '../../test/support/testContext';
 import { addDays } from '../domain/dates';
 
+import { deleteRows, updateRows } from './rows';
 import {
   listStatementEntries,
   recordSupplierPayment,
@@ -53,6 +54,24 @@ test('a reversed payment stays in the statement and no longer counts', async () 
 test.each([0, -100, NaN])('a payment of %s paise is refused', async amountPaise => {
   const expected = { code: 'suppliers:errors.invalidAmount' };
   await expect(payAmount(amountPaise)).rejects.toMatchObject(expected);
+});
+
+test('a downloaded change of supplier moves the amount between balances', async () => {
+  const otherId = await addTestSupplier(context, { name: 'Om Agencies' });
+  const id = await payAmount(20000);
+
+  await updateRows(database, 'supplierPayments', [{ id, supplierId: otherId }]);
+
+  expect(await getBalance()).toBe(50000);
+  expect((await getSupplier(database, otherId)).balancePaise).toBe(-20000);
+});
+
+test('a discarded purchase leaves the balance', async () => {
+  const { purchaseId } = await addTestPurchase(context, { supplierId });
+
+  await deleteRows(database, 'purchases', [purchaseId]);
+
+  expect(await getBalance()).toBe(50000);
 });
 
 test('search matches the name and the area', async () => {

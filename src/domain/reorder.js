@@ -1,5 +1,5 @@
 /** The days of sales on which a reorder level is based. */
-export const SALES_WINDOW_DAYS = 60;
+export const SALES_WINDOW_DAYS = 30;
 
 // A store's first few days would overstate its daily sales.
 const MIN_OBSERVED_DAYS = 7;

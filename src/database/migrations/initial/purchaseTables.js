@@ -1,3 +1,28 @@
+// For each table, the SQL for the amount that `row` adds to a column of `supplierTotals`.
+const SUPPLIER_AMOUNTS = {
+  purchases: { column: 'purchasedPaise', getAmount: row => `${row}.totalPaise` },
+  supplierPayments: {
+    column: 'paidPaise',
+    getAmount: row => `iif(${row}.reversedAt IS NULL, ${row}.amountPaise, 0)`,
+  },
+  supplierReturns: { column: 'creditedPaise', getAmount: row => `${row}.totalPaise` },
+};
+
+const createTotalTriggers = ([table, { column, getAmount }]) => {
+  const addAmount = (row, sign) => `
+    INSERT INTO supplierTotals (supplierId, ${column})
+    VALUES (${row}.supplierId, ${sign} * ${getAmount(row)})
+    ON CONFLICT DO UPDATE SET ${column} = ${column} + excluded.${column};`;
+  return Object.entries({
+    INSERT: addAmount('NEW', 1),
+    UPDATE: addAmount('OLD', -1) + addAmount('NEW', 1),
+    DELETE: addAmount('OLD', -1),
+  }).map(
+    ([event, statements]) =>
+      `CREATE TRIGGER sum_${table}_${event} AFTER ${event} ON ${table} BEGIN ${statements} END`
+  );
+};
+
 export const PURCHASE_STATEMENTS = [
   `CREATE TABLE suppliers (
     id TEXT PRIMARY KEY,
@@ -77,4 +102,13 @@ export const PURCHASE_STATEMENTS = [
     layoutKey TEXT NOT NULL,
     columnIndexes TEXT NOT NULL
   )`,
+
+  // Running totals, so that a balance does not read the supplier's history. They never sync.
+  `CREATE TABLE supplierTotals (
+    supplierId TEXT PRIMARY KEY,
+    purchasedPaise INTEGER NOT NULL DEFAULT 0,
+    paidPaise INTEGER NOT NULL DEFAULT 0,
+    creditedPaise INTEGER NOT NULL DEFAULT 0
+  ) WITHOUT ROWID`,
+  ...Object.entries(SUPPLIER_AMOUNTS).flatMap(createTotalTriggers),
 ];

@@ -4,13 +4,14 @@ import { fromByteArray } from 'base64-js';
 
 /** @typedef {{storeId: string, startDate?: string, endDate?: string}} ExportScope */
 
-// The server builds a workbook within the request, and the largest is about 10 MB.
-const WORKBOOK_TIMEOUT_MS = 5 * 60 * 1000;
+// A request reads up to a year of bills, and its workbook can be about 10 MB.
+const EXPORT_TIMEOUT_MS = 5 * 60 * 1000;
 
 const getExport = async (api, resource, { storeId, startDate, endDate }, options) =>
   (
     await api.get(`/stores/${storeId}/exports/${resource}`, {
       params: { startDate, endDate },
+      timeout: EXPORT_TIMEOUT_MS,
       ...options,
     })
   ).data;
@@ -32,7 +33,6 @@ export const fetchWorkbook = async (api, resource, scope, { signal, onProgress }
   const content = await getExport(api, resource, scope, {
     signal,
     responseType: 'arraybuffer',
-    timeout: WORKBOOK_TIMEOUT_MS,
     onDownloadProgress: ({ progress = 0 }) => onProgress(progress),
   });
   return fromByteArray(new Uint8Array(content));

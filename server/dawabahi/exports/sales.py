@@ -65,19 +65,21 @@ def _select_bills(scope: ExportScope) -> AnySelect:
     )
 
 
-def _select_credit_notes(scope: ExportScope) -> AnySelect:
+def _select_credit_notes() -> AnySelect:
     return (
         _select_document_fields(SaleReturn)
         .add_columns(
-            true(), SaleReturn.excess_paise - SaleReturn.total_paise, SaleReturn.excess_paise
+            true().label("is_credit_note"),
+            (SaleReturn.excess_paise - SaleReturn.total_paise).label("total_paise"),
+            SaleReturn.excess_paise,
         )
         .join_from(SaleReturn, Bill, match_reference(Bill, SaleReturn.bill_id))
-        .where(scope.match_period(SaleReturn.business_date))
     )
 
 
 def select_documents(scope: ExportScope) -> Subquery:
-    return union_all(_select_bills(scope), _select_credit_notes(scope)).subquery()
+    credit_notes = _select_credit_notes().where(scope.match_period(SaleReturn.business_date))
+    return union_all(_select_bills(scope), credit_notes).subquery()
 
 
 def _add_item_fields(statement: AnySelect) -> AnySelect:
@@ -93,39 +95,37 @@ def _add_item_fields(statement: AnySelect) -> AnySelect:
     )
 
 
-def _select_returned_lines(scope: ExportScope) -> Subquery:
-    """Select each return line with the units of its bill line that earlier returns took back."""
-    returned_bills = select(SaleReturn.store_id, SaleReturn.bill_id).where(
-        scope.match_period(SaleReturn.business_date)
-    )
+def _calculate_accepted_quantity() -> ColumnElement[int]:
+    """Offline devices can take back the same units. Only the first return of a unit counts."""
     cumulative_quantity = func.sum(SaleReturnLine.quantity).over(
         partition_by=(SaleReturnLine.store_id, SaleReturnLine.bill_line_id),
         order_by=(SaleReturn.created_at, SaleReturn.id, SaleReturnLine.id),
     )
     earlier_quantity = cast(cumulative_quantity, BigInteger) - SaleReturnLine.quantity
-    return (
-        select(SaleReturnLine, earlier_quantity.label("earlier_quantity"))
-        .join(SaleReturn, match_reference(SaleReturn, SaleReturnLine.sale_return_id))
-        .where(tuple_(SaleReturn.store_id, SaleReturn.bill_id).in_(returned_bills.correlate(None)))
-        .subquery()
-    )
+    returnable_quantity = func.greatest(BillLine.quantity - earlier_quantity, 0)
+    return func.least(SaleReturnLine.quantity, returnable_quantity, type_=BigInteger)
 
 
 def _select_credit_note_lines(scope: ExportScope) -> AnySelect:
-    """Offline devices can take back the same units. Only the first return of a unit counts."""
-    line = _select_returned_lines(scope).c
-    returnable_quantity = func.greatest(BillLine.quantity - line.earlier_quantity, 0)
-    accepted_quantity = func.least(line.quantity, returnable_quantity, type_=BigInteger)
+    """The period's filter comes last, because a bill's returns of other periods cap these too."""
+    returned_bills = select(SaleReturn.store_id, SaleReturn.bill_id).where(
+        scope.match_period(SaleReturn.business_date)
+    )
+    line = SaleReturnLine.__table__.c
+    accepted_quantity = _calculate_accepted_quantity()
     accepted_figures = [
-        -((2 * line[name] * accepted_quantity + line.quantity) // (2 * line.quantity))
+        (-((2 * line[name] * accepted_quantity + line.quantity) // (2 * line.quantity))).label(name)
         for name in FIGURE_NAMES
     ]
-    return (
-        _add_item_fields(_select_credit_notes(scope))
+    lines = (
+        _add_item_fields(_select_credit_notes())
         .add_columns(*accepted_figures)
-        .where(line.store_id == SaleReturn.store_id, line.sale_return_id == SaleReturn.id)
-        .where(BillLine.store_id == line.store_id, BillLine.id == line.bill_line_id)
+        .join(SaleReturnLine, match_reference(SaleReturn, SaleReturnLine.sale_return_id))
+        .join(BillLine, match_reference(BillLine, SaleReturnLine.bill_line_id))
+        .where(tuple_(SaleReturn.store_id, SaleReturn.bill_id).in_(returned_bills.correlate(None)))
+        .subquery()
     )
+    return select(lines).where(lines.c.business_date.between(scope.start_date, scope.end_date))
 
 
 def select_lines(scope: ExportScope) -> Subquery:

@@ -1,3 +1,4 @@
+from collections import Counter
 from collections.abc import Iterator, Sequence
 from itertools import groupby
 from operator import attrgetter
@@ -91,14 +92,12 @@ def _generate_document_rows(scope: ExportScope, rates: list[int]) -> Iterator[Ce
         lines = list(document_rows)
         document = lines[0]
         amounts: list[int | None] = [None] * (len(AMOUNT_NAMES) + 2)
-        taxable_by_rate: dict[int, int] = {}
+        taxable_by_rate = Counter[int]()
         if document.is_active:
             sums = [sum(getattr(row, name) for row in lines) for name in AMOUNT_NAMES]
             amounts = [*sums, document.total_paise - sum(sums), document.total_paise]
             for row in lines:
-                taxable_by_rate[row.gst_rate] = (
-                    taxable_by_rate.get(row.gst_rate, 0) + row.taxable_paise
-                )
+                taxable_by_rate[row.gst_rate] += row.taxable_paise
         yield (
             document.business_date,
             document.number,

@@ -1,9 +1,15 @@
 // Turns spreadsheet spellings into the text that the parsers in src/parsing expect.
 import { isBlankDate } from '../parsing/dates';
 
-const NON_PRINTING_PATTERN = /[^!-~\u00a1-\u200a\u200c-\ufefe\uff00-\uffff]+|\s+/g;
+// Everything but white space, control characters and the byte-order mark.
+const VISIBLE_CHARACTERS =
+  '!-~\\u00a1-\\u1fff\\u200c-\\u2027\\u2030-\\u2fff\\u3001-\\ufefe\\uff00-\\uffff';
+const VISIBLE_PATTERN = new RegExp(`[${VISIBLE_CHARACTERS}]`);
+const INVISIBLE_RUN_PATTERN = new RegExp(`[^${VISIBLE_CHARACTERS}]+`, 'g');
 const TEXT_GUARD_PATTERN = /^="(.*)"$|^'(.*)$/;
 const PLACEHOLDER_PATTERN = /^(?:[\s.*_–—-]*|N\.?\/?A\.?|NULL|NONE|-BLANK-)$/i;
+const NATIVE_DIGIT_PATTERN = /[०-९]/g;
+const EXPONENT_PATTERN = /^-?\d+(?:\.\d+)?E[-+]?\d\d?$/i;
 const NEGATIVE_PATTERN = /^\((.+)\)$|^(.*\d)-$|^[−–] ?(.+)$/;
 const SPACE_GROUPING_PATTERN = /(\d) (?=\d{2,3}\b)/g;
 const DOT_GROUPING_PATTERN = /^\d{1,3}(?:\.\d{3})+,\d{1,2}$/;
@@ -17,15 +23,9 @@ const ZERO_DATE_PATTERN = /\b(?:1899|1900)\b/;
 
 /** Returns a cell without padding, control characters or a guard such as `="00123"`. */
 export const cleanCell = cell =>
-  cell
-    ? cell
-        .replace(NON_PRINTING_PATTERN, ' ')
-        .replace(/ {2,}/g, ' ')
-        .trim()
-        .replace(TEXT_GUARD_PATTERN, '$1$2')
-    : '';
+  cell ? cell.replace(INVISIBLE_RUN_PATTERN, ' ').trim().replace(TEXT_GUARD_PATTERN, '$1$2') : '';
 
-export const isFilledCell = cell => cleanCell(cell) !== '';
+export const isFilledCell = cell => Boolean(cell) && VISIBLE_PATTERN.test(cell);
 
 /** Returns the mapped cells as `{field: text}`. A placeholder such as `-` or `N/A` becomes ''. */
 export const pickFieldTexts = (cells, columnIndexes) => {
@@ -37,14 +37,25 @@ export const pickFieldTexts = (cells, columnIndexes) => {
   return texts;
 };
 
-/** Rewrites `(3)`, `3-`, `1 040.00` and `1.040,00` as plain decimals. */
-export const normalizeNumberText = text =>
-  DOT_GROUPING_PATTERN.test(text)
+const convertDigits = text =>
+  /[^ -~]/.test(text)
+    ? text.normalize('NFKC').replace(NATIVE_DIGIT_PATTERN, digit => '०१२३४५६७८९'.indexOf(digit))
+    : text;
+
+/** Rewrites `(3)`, `3-`, `1 040.00`, `1.040,00`, `1.939E+01` and `१२` as plain decimals. */
+export const normalizeNumberText = cellText => {
+  const text = convertDigits(cellText);
+  if (EXPONENT_PATTERN.test(text)) {
+    return Number(text).toFixed(6);
+  }
+  return DOT_GROUPING_PATTERN.test(text)
     ? text.replace(/\./g, '')
     : text.replace(NEGATIVE_PATTERN, '-$1$2$3').replace(SPACE_GROUPING_PATTERN, '$1,');
+};
 
 /** Rewrites a date serial or a date that lost its leading zero, and returns '' for "no date". */
-export const normalizeDateText = text => {
+export const normalizeDateText = cellText => {
+  const text = convertDigits(cellText);
   if (isBlankDate(text) || ZERO_DATE_PATTERN.test(text)) {
     return '';
   }

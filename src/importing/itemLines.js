@@ -4,7 +4,8 @@ import { parseAmountPaise, parseQuantity, resolveGstRate } from '../parsing/numb
 import { parsePack, splitTrailingPack } from '../parsing/packs';
 import { createParsedLine } from '../parsing/parsedBill';
 
-import { normalizeDateText } from './cells';
+import { normalizeDateText, normalizeNumberText } from './cells';
+import { memoize } from './memoize';
 import { parseCell, withNumberSpellings } from './records';
 
 // What a spreadsheet leaves of a batch number that it took for a number or a date.
@@ -15,6 +16,8 @@ const REPEATED_FORM_PATTERN = /(?:TAB|CAP)[A-Z]*\.? (\d{1,3} ?(?:TAB|CAP)S?)$/i;
 // Marg writes 2 strips and 6 tablets as `2:6`.
 const LOOSE_QUANTITY_PATTERN = /^(-?)(\d+) ?: ?(\d+)$/;
 
+export const GST_FIELDS = ['gstRate', 'cgstRate', 'sgstRate', 'igstRate'];
+
 export const parseMoneyText = withNumberSpellings(parseAmountPaise);
 
 const parsePrice = text => {
@@ -22,14 +25,19 @@ const parsePrice = text => {
   return amountPaise >= 0 ? amountPaise : null;
 };
 
-export const findPackInName = name =>
-  splitTrailingPack(name).pack ?? REPEATED_FORM_PATTERN.exec(name)?.[1] ?? null;
+export const findPackInName = memoize(
+  name => splitTrailingPack(name).pack ?? REPEATED_FORM_PATTERN.exec(name)?.[1] ?? null
+);
+
+const parsePackText = memoize((text, name) => (text ? parsePack(text, name) : null));
+
+const parseExpiryText = memoize(parseExpiry);
 
 /** Returns the first pack size that the pack column, the name or the unit column states. */
 export const findPackUnits = ({ name = '', pack, unit }) =>
-  parsePack(pack, name) ??
-  parsePack(findPackInName(name), name) ??
-  (/\d/.test(unit ?? '') ? parsePack(unit, name) : null);
+  parsePackText(pack, name) ??
+  parsePackText(findPackInName(name), name) ??
+  (/\d/.test(unit ?? '') ? parsePackText(unit, name) : null);
 
 const parseFileQuantity = (text, unitsPerPack) => {
   const [, sign, packCount, looseCount] = LOOSE_QUANTITY_PATTERN.exec(text) ?? [];
@@ -48,9 +56,16 @@ const getExpiryText = ({ expiry = '', expiryMonth, expiryYear }) =>
   (expiryMonth && expiryYear ? normalizeDateText(`${expiryMonth}/${expiryYear}`) : '');
 
 /** Columns headed CGST and SGST may hold amounts, and then the GST column alone decides. */
-const parseRowGstRate = ({ gstRate, cgstRate, sgstRate, igstRate }) =>
-  resolveGstRate({ gstRate, cgstRate, sgstRate, igstRate }) ??
-  (resolveGstRate({ cgstRate, sgstRate, igstRate }) === null ? resolveGstRate({ gstRate }) : null);
+const parseRowGstRate = texts => {
+  const [gstRate, cgstRate, sgstRate, igstRate] = GST_FIELDS.map(
+    field => texts[field] && normalizeNumberText(texts[field])
+  );
+  const parts = { cgstRate, sgstRate, igstRate };
+  return (
+    resolveGstRate({ gstRate, ...parts }) ??
+    (resolveGstRate(parts) === null ? resolveGstRate({ gstRate }) : null)
+  );
+};
 
 /**
  * Parses the fields that stock and purchase files share, and adds the cells that it cannot read to
@@ -70,7 +85,7 @@ export const parseItemLine = (texts, { dateOrder, unitsPerPack, unreadableTexts 
   const counts = parseField('quantity', texts.quantity, text =>
     parseFileQuantity(text, unitsPerPack)
   );
-  const gstText = texts.gstRate || texts.cgstRate || texts.sgstRate || texts.igstRate;
+  const gstText = texts[GST_FIELDS.find(field => texts[field])];
   return createParsedLine({
     name: texts.name || null,
     manufacturer: texts.manufacturer || null,
@@ -78,7 +93,7 @@ export const parseItemLine = (texts, { dateOrder, unitsPerPack, unreadableTexts 
     unitsPerPack,
     hsn: /^\d{4,8}$/.exec(texts.hsn?.replace(/[ ,]|\.0+$|\./g, '') ?? '')?.[0] ?? null,
     batchNo: batchNo || null,
-    expiry: parseField('expiry', getExpiryText(texts), text => parseExpiry(text, dateOrder)),
+    expiry: parseField('expiry', getExpiryText(texts), text => parseExpiryText(text, dateOrder)),
     quantity: counts?.quantity ?? null,
     freeQuantity: counts?.freeQuantity ?? 0,
     ratePaise: parseField('ratePaise', texts.rate, parsePrice),

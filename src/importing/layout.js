@@ -49,15 +49,19 @@ export const countFields = layout => Object.keys(layout.columnIndexes).length;
 
 const hasNumber = cells => cells.some(cell => NUMBER_PATTERN.test(cell));
 
-/** Returns the readings of a header that starts at `rowIndex`: over one row, and over two. */
+/** Returns the readings of a header that ends at `rowIndex`: that row alone, and with the one above. */
 const listHeaderCandidates = (rows, rowIndex) => {
-  const [cells, nextCells = []] = rows.slice(rowIndex, rowIndex + 2).map(row => row.map(cleanCell));
-  const candidates = [{ firstRowIndex: rowIndex + 1, headers: cells }];
-  if (cells.filter(Boolean).length > 1 && !nextCells.some(cell => /\d/.test(cell))) {
-    const headers = cells.map((cell, index) => `${cell} ${nextCells[index] ?? ''}`.trim());
-    candidates.push({ firstRowIndex: rowIndex + 2, headers });
-  }
-  return candidates;
+  const cells = rows[rowIndex].map(cleanCell);
+  const upperCells = rows[rowIndex - 1]?.map(cleanCell) ?? [];
+  const joinedCells = Array.from(
+    { length: Math.max(cells.length, upperCells.length) },
+    (_, index) => `${upperCells[index] ?? ''} ${cells[index] ?? ''}`.trim()
+  );
+  const isText = cells.some(Boolean) && !cells.some(cell => /\d/.test(cell));
+  return (isText ? [cells, joinedCells] : [cells]).map(headers => ({
+    firstRowIndex: rowIndex + 1,
+    headers,
+  }));
 };
 
 /** Without a known header, the table starts at its first widest row, for the user to map. */
@@ -92,11 +96,15 @@ const mapColumnsByContent = layout => {
  */
 export const detectLayout = (sheet, fileKind) => {
   const topRows = sheet.rows.slice(0, MAX_HEADER_ROW_INDEX);
-  const [bestHeader] = topRows
+  const candidates = topRows
     .flatMap((cells, rowIndex) => listHeaderCandidates(topRows, rowIndex))
     .map(header => ({ ...header, columnIndexes: mapHeaders(header.headers, fileKind) }))
-    .filter(header => countFields(header) >= 2)
-    .sort((left, right) => countFields(right) - countFields(left));
+    .filter(header => countFields(header) >= 2);
+  const fieldCount = Math.max(...candidates.map(countFields));
+  const [first, ...others] = candidates.filter(header => countFields(header) === fieldCount);
+  // A header that maps as well with the next row continues there: `Batch` above `No.`.
+  const bestHeader =
+    others.find(header => header.firstRowIndex === first.firstRowIndex + 1) ?? first;
   const layout = { fileKind, sheet, ...(bestHeader ?? guessHeader(topRows)) };
   return { ...layout, columnIndexes: mapColumnsByContent(layout) };
 };

@@ -2,7 +2,7 @@ import { BASIS_POINTS_PER_WHOLE } from '../domain/money';
 import { checkLineArithmetic } from '../parsing/lineArithmetic';
 import { compoundDiscounts, parseBasisPoints, parseDecimal } from '../parsing/numbers';
 
-import { findPackUnits, parseItemLine, parseMoneyText } from './itemLines';
+import { GST_FIELDS, findPackUnits, parseItemLine, parseMoneyText } from './itemLines';
 import { flagUnreadableTexts, parseCell, withNumberSpellings } from './records';
 
 const parseFreeQuantity = text => {
@@ -14,7 +14,7 @@ const parseFreeQuantity = text => {
 const parseDiscount = (texts, line, unreadableTexts) => {
   const basisPoints = compoundDiscounts(
     [texts.schemeDiscount, texts.discount].map(text =>
-      parseCell(unreadableTexts, 'discountBasisPoints', text, parseBasisPoints)
+      parseCell(unreadableTexts, 'discountBasisPoints', text, withNumberSpellings(parseBasisPoints))
     )
   );
   const share = parseMoneyText(texts.discountAmount ?? '') / (line.quantity * line.ratePaise);
@@ -58,9 +58,7 @@ export const parsePurchaseLine = (texts, dateOrder) => {
  */
 export const fillNilRates = (lines, columnIndexes) => {
   const hasEvidence = 'taxAmount' in columnIndexes || lines.some(line => line.gstRate !== null);
-  const hasRateColumn = ['gstRate', 'cgstRate', 'sgstRate', 'igstRate'].some(
-    field => field in columnIndexes
-  );
+  const hasRateColumn = GST_FIELDS.some(field => field in columnIndexes);
   const isNilRated = line => line.gstRate === null && !line.reasons.gstRate && !line.taxPaise;
   return lines.map(line =>
     hasRateColumn && hasEvidence && isNilRated(line) ? { ...line, gstRate: 0 } : line

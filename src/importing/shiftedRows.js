@@ -1,12 +1,31 @@
 // An unquoted delimiter inside a value, as in the pack `15,S`, shifts the rest of its row.
+import { flagField } from '../parsing/parsedBill';
+
 import { isFilledCell } from './cells';
 
-const TEXT_FIELDS = ['name', 'pack', 'manufacturer', 'composition', 'address', 'batchNo'];
-const NUMBER_FIELDS = ['quantity', 'rate', 'mrp', 'amount', 'invoiceTotal', 'dues'];
+const WORDS_PATTERN = /^[^,]*[^\d\s.,]/;
+const ANY_TEXT_PATTERN = /^[^,]*[^\s,]/;
 const GROUPED_NUMBER_PATTERN = /^\s*[1-9]\d?(?:,\d\d)*,(?:\d\d|\d{3}(?:\.\d+)?)\s*$/;
+
+// The fields that may hold a comma, each with the pattern that its rejoined text must match.
+const JOINED_TEXT_PATTERNS = Object.entries({
+  name: WORDS_PATTERN,
+  manufacturer: WORDS_PATTERN,
+  composition: WORDS_PATTERN,
+  pack: ANY_TEXT_PATTERN,
+  address: ANY_TEXT_PATTERN,
+  batchNo: ANY_TEXT_PATTERN,
+  quantity: GROUPED_NUMBER_PATTERN,
+  rate: GROUPED_NUMBER_PATTERN,
+  mrp: GROUPED_NUMBER_PATTERN,
+  amount: GROUPED_NUMBER_PATTERN,
+  invoiceTotal: GROUPED_NUMBER_PATTERN,
+  dues: GROUPED_NUMBER_PATTERN,
+});
 const MAX_JOIN_COUNT = 3;
-// Records have about ten fields, so one unreadable field outweighs any number of filled ones.
-const FLAG_PENALTY = 100;
+const FIGURE_FIELDS = ['quantity', 'ratePaise', 'mrpPaise', 'duesPaise'];
+// A reading with this many fewer values than the fullest one is still a rival to it.
+const RIVAL_VALUE_COUNT = 2;
 
 const joinCells = (cells, columnIndex) => [
   ...cells.slice(0, columnIndex),
@@ -19,45 +38,77 @@ const listJoinedRows = (cells, columnIndexes, joinCount, firstIndex = 0) => {
   if (joinCount <= 0) {
     return [];
   }
-  return [...TEXT_FIELDS, ...NUMBER_FIELDS].flatMap(field => {
+  return JOINED_TEXT_PATTERNS.flatMap(([field, pattern]) => {
     const columnIndex = columnIndexes[field];
-    if (!(columnIndex >= firstIndex) || !isFilledCell(cells[columnIndex])) {
+    if (!(columnIndex >= firstIndex)) {
       return [];
     }
     const joinedCells = joinCells(cells, columnIndex);
-    return TEXT_FIELDS.includes(field) || GROUPED_NUMBER_PATTERN.test(joinedCells[columnIndex])
+    return pattern.test(joinedCells[columnIndex])
       ? [joinedCells, ...listJoinedRows(joinedCells, columnIndexes, joinCount - 1, columnIndex)]
       : [];
   });
 };
 
-const countFlags = record => record.lowConfidenceFields.length;
-
 const countValues = record => Object.values(record).filter(Boolean).length;
 
+const isCoherent = ({ lowConfidenceFields, ratePaise, mrpPaise }) =>
+  lowConfidenceFields.length === 0 && !(mrpPaise > 0 && ratePaise > mrpPaise);
+
+const hasSameFigures = (left, right) => FIGURE_FIELDS.every(field => left[field] === right[field]);
+
+/** Returns the coherent records of `rows`: the fullest first, and of equals the least joined. */
+const rankReadings = (rows, readRecord) =>
+  [...rows]
+    .sort((left, right) => right.length - left.length)
+    .map(readRecord)
+    .filter(isCoherent)
+    .sort((left, right) => countValues(right) - countValues(left));
+
+/** Flags the figure that an import must not take on trust. */
+const flagShiftedRecord = (record, cells) =>
+  flagField(
+    record,
+    'duesPaise' in record ? 'duesPaise' : 'quantity',
+    'importing:reasons.unreadable',
+    {
+      text: cells.filter(isFilledCell).join(),
+    }
+  );
+
 /**
- * Returns `readRecord(cells)`, or the record of a rejoined row, with `isRejoined`, if that reads
- * better. One bad cell in a row of normal length is a typing mistake, and is left to its flag.
+ * Returns `readRecord(cells)`, or the record of a rejoined row, with `isRejoined`, if the row is
+ * shifted. A row that can be rejoined to different figures is flagged. One bad cell in a row of
+ * normal length is a typing mistake, and is left to its own flag.
  *
  * @param {{columnIndexes: Record<string, number>, columnCount: number}} table
  */
 export const readShiftedRow = (cells, { columnIndexes, columnCount }, readRecord) => {
   const record = readRecord(cells);
   const hasOverflow = rowCells => rowCells.slice(columnCount).some(isFilledCell);
-  if (cells.length <= columnCount || (countFlags(record) < 2 && !hasOverflow(cells))) {
+  const flagCount = record.lowConfidenceFields.length;
+  if (cells.length <= columnCount || (flagCount < 2 && !hasOverflow(cells))) {
     return record;
   }
-  const scoreRow = (rowCells, rowRecord) =>
-    countValues(rowRecord) - FLAG_PENALTY * countFlags(rowRecord) - Number(hasOverflow(rowCells));
   const joinCount = Math.min(cells.length - columnCount, MAX_JOIN_COUNT);
-  const [best] = listJoinedRows(cells, columnIndexes, joinCount)
-    .map(rowCells => {
-      const rowRecord = readRecord(rowCells);
-      return { rowCells, rowRecord, score: scoreRow(rowCells, rowRecord) };
-    })
-    .filter(({ rowRecord }) => countFlags(rowRecord) === 0)
-    .sort(
-      (left, right) => right.score - left.score || right.rowCells.length - left.rowCells.length
-    );
-  return best?.score > scoreRow(cells, record) ? { ...best.rowRecord, isRejoined: true } : record;
+  const joinedRows = listJoinedRows(cells, columnIndexes, joinCount);
+  const fittingReadings = rankReadings(
+    joinedRows.filter(rowCells => !hasOverflow(rowCells)),
+    readRecord
+  );
+  // A row may also end in values that have no header, and then no reading fits.
+  const readings =
+    fittingReadings.length > 0 || flagCount === 0
+      ? fittingReadings
+      : rankReadings(joinedRows, readRecord);
+  const [best] = readings;
+  if (!best || (flagCount === 0 && countValues(best) < countValues(record))) {
+    return record;
+  }
+  const hasRival = readings.some(
+    reading =>
+      countValues(reading) >= countValues(best) - RIVAL_VALUE_COUNT &&
+      !hasSameFigures(reading, best)
+  );
+  return hasRival ? flagShiftedRecord(record, cells) : { ...best, isRejoined: true };
 };

@@ -1,9 +1,10 @@
 import { SSF, read as readXlsx, utils as xlsxUtils } from '@e965/xlsx';
 
 import { MAX_ROW_COUNT, createRowLimitError } from './limits';
+import { memoize } from './memoize';
 
-// A smaller workbook decodes about as fast as its size can be probed.
-const MIN_PROBED_BYTE_COUNT = 2_000_000;
+// Probing unzips the file a second time. An XLSX file of `MAX_ROW_COUNT` rows is larger than this.
+const MIN_PROBED_BYTE_COUNT = 4_000_000;
 const READ_OPTIONS = {
   type: 'array',
   dense: true,
@@ -15,18 +16,22 @@ const READ_OPTIONS = {
   cellFormula: false,
 };
 
-const formatDateCell = ({ v: serial, z: format }, date1904) => {
-  // Excel takes a typed `03/28` for 28 March and `01/30` for 1930, and displays what was typed.
-  if (!/y/i.test(format) || !/d/i.test(format)) {
-    return SSF.format(/y/i.test(format) ? 'mmm-yy' : 'mmm-dd', serial, { date1904 });
+const DAYS_FROM_1900_TO_1904 = 1462;
+
+const isDateFormat = memoize(format => SSF.is_date(format));
+
+const formatSerial = memoize((serial, format) => {
+  // Excel takes a typed `03/28` for 28 March and `01/30` for 1930, so these keep the typed parts.
+  if (!/y/i.test(format)) {
+    return SSF.format('mmm-dd', serial);
   }
-  return SSF.format('yyyy-mm-dd', serial, { date1904 });
-};
+  return SSF.format(/d/i.test(format) ? 'yyyy-mm-dd' : 'mmm-yy', serial);
+});
 
 const formatNumberCell = (cell, date1904) => {
   const format = cell.z ?? 'General';
-  if (format !== 'General' && SSF.is_date(format)) {
-    return formatDateCell(cell, date1904);
+  if (format !== 'General' && isDateFormat(format)) {
+    return formatSerial(cell.v + (date1904 ? DAYS_FROM_1900_TO_1904 : 0), format);
   }
   // Leading zeros and an exponent are part of a batch number.
   if (/^00+$|E\+/.test(format)) {
@@ -80,7 +85,8 @@ const assertDeclaredRowCount = bytes => {
 
 /** Returns the visible sheets of a workbook, with every cell as text. */
 export const readWorkbook = bytes => {
-  if (bytes.length >= MIN_PROBED_BYTE_COUNT) {
+  const isZipFile = String.fromCharCode(bytes[0], bytes[1]) === 'PK';
+  if (isZipFile && bytes.length >= MIN_PROBED_BYTE_COUNT) {
     assertDeclaredRowCount(bytes);
   }
   const { SheetNames, Sheets, Workbook } = readXlsx(bytes, {

@@ -12,7 +12,7 @@ export const SummaryPanel = ({ label, amount, figures }) => (
     <AppText variant="display" color="onDark" numberOfLines={1} adjustsFontSizeToFit>
       {amount}
     </AppText>
-    <Inline isWrapping align="flex-start" style={styles.figures}>
+    <Inline isWrapping align="flex-end" style={styles.figures}>
       {figures.map(figure => (
         <View key={figure.label} accessible style={styles.figure}>
           <AppText variant="small" color="onDarkSecondary">

@@ -7,7 +7,7 @@ import { useStoreContext } from '../../../hooks/useStoreContext';
 import { useToday } from '../../../hooks/useToday';
 import { formatCount, formatRelativeDate, joinDetails } from '../../../localization';
 import { RouteName } from '../../../navigation/routeNames';
-import { selectStores, storeSelected } from '../../../slices/session';
+import { selectStores, storeAdded, storeSelected } from '../../../slices/session';
 import { Button } from '../../../widgets';
 import { ColumnsBody } from '../ColumnsBody';
 import { formatRupees } from '../reportFormats';
@@ -27,11 +27,13 @@ export const StoreOverview = ({ dashboard: { businessDate, generatedAt, stores }
   const knownStores = useSelector(selectStores);
   const today = useToday();
 
-  const openStore = id => {
+  const openStore = ({ id, name }) => {
     if (id === storeId) {
       navigation.navigate(RouteName.TABS, { screen: RouteName.HOME }, { pop: true });
     } else if (knownStores.some(store => store.id === id)) {
       dispatch(storeSelected(id));
+    } else {
+      dispatch(storeAdded({ id, name, role: 'owner' }));
     }
   };
 
@@ -60,7 +62,7 @@ export const StoreOverview = ({ dashboard: { businessDate, generatedAt, stores }
           generatedAt={generatedAt}
           now={clock.now()}
           isOpen={store.id === storeId}
-          onPress={() => openStore(store.id)}
+          onPress={() => openStore(store)}
         />
       ))}
       <Button

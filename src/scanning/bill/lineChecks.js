@@ -5,7 +5,7 @@ import { getExtent, getHorizontalGap } from '../geometry/words';
 import { hasDoubtfulBatchCharacters, MIN_WORD_CONFIDENCE } from '../misreads';
 import { getMatchRatio, getMedian } from '../statistics';
 import { isDecimalText } from './cellValues';
-import { getItemCell, listColumnTexts, listItemCells } from './itemCells';
+import { getItemCell, getItemText, listColumnTexts, listItemCells } from './itemCells';
 
 const REQUIRED_FIELDS = [
   'name',
@@ -148,6 +148,15 @@ const listValueChecks = ({ line, item, roles, textCells, isVerified }, page) => 
       hasRivalMrp ||
         mrpCell?.column?.field === 'oldMrp' ||
         listItemCells(item, mrpCell?.column).length > 1,
+    ],
+    // `00` is what remains of `5.00` when its first digit is not read.
+    [
+      'gstRate',
+      'unclear',
+      line.gstRate === 0 &&
+        [roles.gstRate, roles.igstRate, roles.cgstRate].some(column =>
+          /^\W?00\b/.test(getItemText(item, column))
+        ),
     ],
     ['freeQuantity', 'unclear', hasStrayWord(item, roles.freeQuantity)],
     ...['name', 'batchNo'].map(field => [field, 'position', hasStrayWord(item, roles[field])]),

@@ -157,6 +157,12 @@ describe('flags', () => {
     ['a lookalike in a batch number', 'PN 1140', 'PN 114O', ['batchNo']],
     ['an expiry before the bill date', '2/29', '2/23', ['expiry']],
     ['a line without batch and expiry', 'PN 1140   2/29', '              ', ['batchNo', 'expiry']],
+    [
+      'a GST rate without its first digit',
+      '118.10 0.00 2.50 2.50',
+      '118.10 0.00   00   00',
+      ['gstRate'],
+    ],
     ['GST halves that differ', '118.10 0.00 2.50', '118.10 0.00 6.00', ['gstRate']],
   ])('%s is flagged', (description, printedText, readText, expectedFields) => {
     expect(parseAltered(printedText, readText).lines[1].lowConfidenceFields).toEqual(

@@ -61,11 +61,11 @@ export const findCustomerByPhone = (database, { phone, excludedId = null }) =>
 /** `outstandingPaise` sums positive balances: one customer's advance pays nobody else's dues. */
 export const getDuesSummary = database =>
   database.get(
-    `SELECT count(*) AS customerCount, count(archivedAt) AS archivedCount,
-       count(*) FILTER (WHERE duesPaise > 0) AS debtorCount,
-       coalesce(sum(max(duesPaise, 0)), 0) AS outstandingPaise,
-       coalesce(sum(max(-duesPaise, 0)), 0) AS advancePaise
-     FROM customers`
+    `SELECT count(*) AS debtorCount, coalesce(sum(duesPaise), 0) AS outstandingPaise,
+       (SELECT coalesce(-sum(duesPaise), 0) FROM customers WHERE duesPaise < 0) AS advancePaise,
+       (SELECT count(*) FROM customers) AS customerCount,
+       (SELECT count(*) FROM customers WHERE archivedAt IS NOT NULL) AS archivedCount
+     FROM customers WHERE duesPaise > 0`
   );
 
 const createOpeningEntries = (write, customerId, amountPaise) =>

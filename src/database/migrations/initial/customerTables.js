@@ -12,6 +12,7 @@ export const CUSTOMER_STATEMENTS = [
     duesPaise INTEGER NOT NULL DEFAULT 0
   )`,
   'CREATE INDEX customersByName ON customers (name COLLATE NOCASE)',
+  'CREATE INDEX archivedCustomers ON customers (archivedAt) WHERE archivedAt IS NOT NULL',
   'CREATE INDEX customersByPhone ON customers (phone)',
   'CREATE INDEX customersByDues ON customers (duesPaise DESC, name COLLATE NOCASE)',
 

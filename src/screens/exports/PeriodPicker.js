@@ -8,6 +8,7 @@ import {
   getPreviousPeriod,
 } from '../../domain/filingPeriods';
 import { formatMonthAndYear } from '../../localization';
+import { sizes, spacing } from '../../theme';
 import { AppText, IconAction, Inline, SegmentedControl, Stack } from '../../widgets';
 
 const formatPeriod = ({ length, startDate, endDate }) =>
@@ -19,7 +20,7 @@ const formatPeriod = ({ length, startDate, endDate }) =>
 export const PeriodPicker = ({ period, today, onChange }) => {
   const { t } = useTranslation('exports');
   return (
-    <Stack gap="sm">
+    <Stack gap="sm" style={styles.picker}>
       <SegmentedControl
         options={PERIOD_LENGTHS.map(value => ({ value, label: t(`period.lengths.${value}`) }))}
         value={period.length}
@@ -50,5 +51,6 @@ export const PeriodPicker = ({ period, today, onChange }) => {
 };
 
 const styles = StyleSheet.create({
+  picker: { alignSelf: 'center', width: '100%', maxWidth: sizes.contentWidth - 2 * spacing.lg },
   label: { flex: 1 },
 });

@@ -16,7 +16,7 @@ export const startPython = (args, options) => {
   return startProcess(PYTHON_PATH, args, { cwd: SERVER_DIRECTORY, ...options });
 };
 
-const runPython = (args, env) => waitForSuccess(startPython(args, { env }));
+export const runPython = (args, env) => waitForSuccess(startPython(args, { env }));
 
 /** Checks Redis, creates the database at `env.DATABASE_URL` if it is missing, and migrates it. */
 export const prepareDatabase = async env => {

@@ -2,6 +2,7 @@ import { getResponseCode, getResponseStatus } from '../api/responseErrors';
 import { postChanges } from '../api/syncApi';
 import { parseChange } from '../database/changeQueue';
 import { rewindCursor } from '../database/syncState';
+import { createSerialQueue } from '../domain/serialQueue';
 
 export const MAX_BATCH_LENGTH = 200;
 
@@ -13,19 +14,27 @@ const LOCAL_STATUS_BY_RESULT = { applied: 'acknowledged', waiting: 'waiting', re
 const FORBIDDEN = 403;
 const BODY_REFUSAL_STATUSES = [413, 422];
 
-/** Returns the next pending changes that fit the limits, or the first alone if it exceeds them. */
-const listNextBatch = async (database, maxLength) => {
+// The server gives the same result wherever a bill arrives among its device's other changes.
+const ORDER_INDEPENDENT_TYPE = 'bill.create';
+
+/**
+ * Returns the next pending changes that fit the limits, or the first alone if it exceeds them.
+ * A `type` of null matches every change.
+ */
+const listNextBatch = async (database, { maxLength, type, excludedPositions }) => {
   const changes = await database.all(
     `SELECT position, id, type, version, authorId, editedAt, payload FROM pendingChanges
      JOIN (
        SELECT position, sum(size) OVER (ORDER BY isBulk, position) - size AS precedingSize
        FROM (
          SELECT position, isBulk, octet_length(payload) AS size FROM pendingChanges
-         WHERE status = 'pending' ORDER BY isBulk, position LIMIT ?
+         WHERE status = 'pending' AND type = coalesce(?, type)
+           AND position NOT IN (SELECT value FROM json_each(?))
+         ORDER BY isBulk, position LIMIT ?
        )
      ) USING (position)
      WHERE precedingSize < ? ORDER BY precedingSize`,
-    [maxLength, MAX_BATCH_CHARACTERS]
+    [type, JSON.stringify(excludedPositions), maxLength, MAX_BATCH_CHARACTERS]
   );
   return changes.map(parseChange);
 };
@@ -81,23 +90,55 @@ const sendBatch = async (session, batch) => {
   }
 };
 
-/** Sends every pending change. Returns true if the server applied any. */
+/** Sends `batch` and records its results. Returns true if the server applied any change. */
+const pushBatch = async (session, batch) => {
+  const { throttle } = session;
+  // A batch that times out is followed by a smaller one, and a success by a larger one.
+  const results = await sendBatch(session, batch).catch(error => {
+    throttle.maxBatchLength = Math.ceil(batch.length / 2);
+    throw error;
+  });
+  throttle.maxBatchLength = Math.min(throttle.maxBatchLength * 2, MAX_BATCH_LENGTH);
+  await recordResults(session, batch, results);
+  return results.some(result => result.status === 'applied');
+};
+
+/**
+ * Sends every pending change. Returns true if the server applied any.
+ *
+ * One sender takes the changes in order. While a batch of its own is in flight, a second one takes
+ * later bills, so that the phone, the network and the server work at the same time.
+ */
 const pushPendingChanges = async session => {
   const { database, throttle } = session;
+  const runExclusively = createSerialQueue();
+  const positionsBySender = new Map();
   let hasApplied = false;
-  for (;;) {
-    const batch = await listNextBatch(database, throttle.maxBatchLength);
-    if (batch.length === 0) {
-      return hasApplied;
+
+  const claimBatch = type =>
+    runExclusively(async () => {
+      positionsBySender.delete(type);
+      const excludedPositions = [...positionsBySender.values()].flat();
+      const maxLength = throttle.maxBatchLength;
+      const batch = await listNextBatch(database, { maxLength, type, excludedPositions });
+      positionsBySender.set(
+        type,
+        batch.map(change => change.position)
+      );
+      return batch;
+    });
+
+  const runSender = async type => {
+    for (let batch = await claimBatch(type); batch.length > 0; batch = await claimBatch(type)) {
+      hasApplied = (await pushBatch(session, batch)) || hasApplied;
     }
-    // A batch that times out is followed by a smaller one, and a success by a larger one.
-    const { maxBatchLength } = throttle;
-    throttle.maxBatchLength = Math.ceil(batch.length / 2);
-    const results = await sendBatch(session, batch);
-    throttle.maxBatchLength = Math.min(maxBatchLength * 2, MAX_BATCH_LENGTH);
-    await recordResults(session, batch, results);
-    hasApplied ||= results.some(result => result.status === 'applied');
-  }
+  };
+
+  const senders = [runSender(null), runSender(ORDER_INDEPENDENT_TYPE)];
+  // Neither sender may outlive a failure of the other, because one sync runs at a time.
+  await Promise.allSettled(senders);
+  await Promise.all(senders);
+  return hasApplied;
 };
 
 const requeueWaitingChanges = async database => {

@@ -22,8 +22,9 @@ ChangeRow = tuple[ValidChange, Row]
 
 def _get_column_values(change: ValidChange, row: Row, table: Table) -> JsonObject:
     """Return the columns that `row` sets. A nested model is serialised when it is bound."""
-    set_names = row.model_fields_set
-    values = {name: value for name, value in row.__dict__.items() if name in set_names}
+    values = row.__dict__.copy()
+    for name in values.keys() - row.model_fields_set:
+        del values[name]
     rules = get_table_rules(table)
     if rules.is_authored and not isinstance(row, TransitionRow):
         values["created_by"] = change.author_id
@@ -42,7 +43,7 @@ def _write_edits(
     table: Table,
     edits: list[tuple[ValidChange, EditRow]],
     stored_versions: Mapping[RecordKey, EditVersion],
-    inserted_ids: set[str],
+    inserted_ids: set[UUID],
 ) -> None:
     """Merge the edits of each record in the order sent, since they come from one device."""
     new_rows: dict[UUID, JsonObject] = {}
@@ -50,7 +51,7 @@ def _write_edits(
     for change, row in edits:
         values = _get_column_values(change, row, table)
         stored_version = stored_versions.get((table.name, row.id))
-        if stored_version is None and str(row.id) not in inserted_ids and row.id not in new_rows:
+        if stored_version is None and row.id not in inserted_ids and row.id not in new_rows:
             new_rows[row.id] = values
             continue
         # A losing edit still writes the sequence number, so its device gets the current row back.
@@ -94,13 +95,13 @@ def _write_table(
         ledger.append_entries(writer, new_rows)
         return
 
-    inserted_ids = writer.insert_rows(table, new_rows)
+    skipped_ids = set(writer.insert_rows(table, new_rows))
     # The sender of a skipped row holds its own version, so it must download the stored one.
-    skipped_ids = {row["id"] for row in new_rows if str(row["id"]) not in inserted_ids}
     writer.update_rows(table, ({"id": record_id} for record_id in skipped_ids))
 
     edits = [(change, row) for change, row in change_rows if isinstance(row, EditRow)]
-    _write_edits(writer, table, edits, stored_versions, inserted_ids)
+    if edits:
+        _write_edits(writer, table, edits, stored_versions, {row["id"] for row in new_rows})
     transitions = [(change, row) for change, row in change_rows if isinstance(row, TransitionRow)]
     if transitions:
         _write_transitions(writer, table, transitions)

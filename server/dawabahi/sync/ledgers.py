@@ -1,6 +1,6 @@
 """The append-only ledgers, and the balances that are their sums."""
 
-from collections import Counter
+from collections import Counter, defaultdict
 from collections.abc import Mapping
 from dataclasses import dataclass
 from uuid import UUID, uuid4
@@ -33,13 +33,15 @@ class Ledger:
 
         Every account named is written, so that the sender downloads its true balance.
         """
-        inserted_ids = writer.insert_rows(self.table, entries)
-        deltas = Counter[UUID]()
-        for entry in entries:
-            entry_id = str(entry["id"])
-            is_inserted = entry_id in inserted_ids
-            inserted_ids.discard(entry_id)
-            deltas[entry[self.account_column]] += entry[self.delta_column] if is_inserted else 0
+        skip_counts = Counter(writer.insert_rows(self.table, entries))
+        deltas = defaultdict[UUID, int](int)
+        # Of the entries that share an id, only the first can have been inserted.
+        for entry in reversed(entries):
+            delta = entry[self.delta_column]
+            if skip_counts and skip_counts[entry["id"]] > 0:
+                skip_counts[entry["id"]] -= 1
+                delta = 0
+            deltas[entry[self.account_column]] += delta
         increments = ({"id": key, self.balance_column: delta} for key, delta in deltas.items())
         writer.update_rows(self.account_table, increments, is_increment=True)
 

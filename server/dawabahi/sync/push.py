@@ -86,25 +86,35 @@ def _apply_isolating_errors(writer: StoreWriter, changes: list[ValidChange]) -> 
     return results
 
 
-def push_changes(
-    session: Session, member: Member, changes: list[Change]
-) -> tuple[list[ChangeResult], bool]:
-    """Apply each change at most once. Return their results, and whether any row was written."""
-    sender = _load_sender(session, member, changes)
-    sequence = take_next_sequence(session, member.store_id)
-    writer = StoreWriter(session.connection(), member.store_id, sequence)
+def _validate_changes(
+    changes: list[Change], sender: Sender
+) -> tuple[dict[UUID, ValidChange], Results]:
+    """Return the valid changes and the results of the others. The first of a repeated id counts."""
     server_time = get_current_instant()
-
-    results = _load_earlier_results(writer, changes)
     valid_changes: dict[UUID, ValidChange] = {}
+    results: Results = {}
     for change in changes:
         if change.id not in results and change.id not in valid_changes:
             try:
                 valid_changes[change.id] = validate_change(change, sender, server_time)
             except ChangeError as error:
                 results[change.id] = _create_error_result(change.id, error)
-    if valid_changes:
-        results |= _apply_isolating_errors(writer, list(valid_changes.values()))
+    return valid_changes, results
+
+
+def push_changes(
+    session: Session, member: Member, changes: list[Change]
+) -> tuple[list[ChangeResult], bool]:
+    """Apply each change at most once. Return their results, and whether any row was written."""
+    # Validation precedes the store's lock, so that it overlaps the writes of another push.
+    valid_changes, results = _validate_changes(changes, _load_sender(session, member, changes))
+    sequence = take_next_sequence(session, member.store_id)
+    writer = StoreWriter(session.connection(), member.store_id, sequence)
+
+    results |= _load_earlier_results(writer, changes)
+    new_changes = [change for change in valid_changes.values() if change.id not in results]
+    if new_changes:
+        results |= _apply_isolating_errors(writer, new_changes)
 
     has_written = any(result.sequence == sequence for result in results.values())
     return [results[change.id] for change in changes], has_written

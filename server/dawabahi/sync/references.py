@@ -23,14 +23,6 @@ def get_record_key(row: Row) -> RecordKey:
     return row.record_class.__table__.name, row.id
 
 
-def _list_references(row: Row) -> Iterator[RecordKey]:
-    rules = get_table_rules(row.record_class.__table__)
-    for column_name, table_name in rules.table_name_by_reference.items():
-        if (record_id := row.__dict__.get(column_name)) is not None:
-            yield table_name, record_id
-    yield from row.list_embedded_references()
-
-
 def _can_create(row: Row) -> bool:
     """Return False for a row that only makes sense on a record that exists."""
     if isinstance(row, EditRow):
@@ -53,16 +45,12 @@ class KnownRecords:
         self._writer = writer
         self._connection = writer.connection
         self._store_id = writer.store_id
-        self._references = {
-            change.id: {key for row in change.rows for key in _list_references(row)}
-            for change in changes
-        }
         named_keys = {
             get_record_key(row)
             for change in changes
             for row in change.rows
             if not isinstance(row, NewRow) or row.on_conflict == "refuse"
-        }.union(*self._references.values())
+        }.union(*(change.references for change in changes))
         self.stored_versions = dict(self._load_versions(named_keys))
         self._existing_keys = set(self.stored_versions)
 
@@ -97,7 +85,7 @@ class KnownRecords:
     def admit_change(self, change: ValidChange) -> None:
         """Raise `ChangeError` unless the change can be written after those admitted before it."""
         created_keys: set[RecordKey] = set()
-        needed_keys = set(self._references[change.id])
+        needed_keys = set(change.references)
         for row in change.rows:
             if isinstance(row, LedgerRow):
                 continue

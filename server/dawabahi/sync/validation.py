@@ -9,8 +9,9 @@ from dawabahi.sync.change_types import ChangeType, Payload
 from dawabahi.sync.errors import ChangeError
 from dawabahi.sync.ledger_rows import LedgerRow
 from dawabahi.sync.registry import CHANGE_TYPES
-from dawabahi.sync.rows import Row
+from dawabahi.sync.rows import RecordKey, Row
 from dawabahi.sync.schemas import Change
+from dawabahi.sync.tables import get_table_rules
 
 PAYLOAD_VERSION = 1
 MAX_ROWS_PER_CHANGE = 6000
@@ -30,6 +31,7 @@ class ValidChange:
     change_type: ChangeType
     payload: Payload
     rows: list[Row]
+    references: set[RecordKey]
     author_id: UUID
     has_owner_rights: bool
     edited_at: int
@@ -55,6 +57,17 @@ def _check_rows(payload: Payload, rows: list[Row]) -> None:
             raise ChangeError(422, "invalid_change", detail)
 
 
+def _collect_references(rows: list[Row]) -> set[RecordKey]:
+    references: set[RecordKey] = set()
+    for row in rows:
+        rules = get_table_rules(row.record_class.__table__)
+        for column_name, table_name in rules.table_name_by_reference.items():
+            if (record_id := row.__dict__.get(column_name)) is not None:
+                references.add((table_name, record_id))
+        references.update(row.list_embedded_references())
+    return references
+
+
 def validate_change(change: Change, sender: Sender, server_time: int) -> ValidChange:
     """Return the change with its payload parsed, or raise `ChangeError`."""
     if change.author_id != sender.user_id and not sender.is_owner:
@@ -77,6 +90,7 @@ def validate_change(change: Change, sender: Sender, server_time: int) -> ValidCh
         change_type=change_type,
         payload=payload,
         rows=rows,
+        references=_collect_references(rows),
         author_id=change.author_id,
         has_owner_rights=has_owner_rights,
         edited_at=min(change.edited_at, server_time),

@@ -23,6 +23,7 @@ from sqlalchemy import (
     bindparam,
     cast,
     column,
+    except_all,
     func,
     literal,
     literal_column,
@@ -38,6 +39,7 @@ from dawabahi.core.models import JsonObject
 
 STORE_ID_PARAMETER = bindparam("target_store_id", type_=Uuid)
 SEQUENCE_PARAMETER = bindparam("new_sequence", type_=BigInteger)
+JSON_PARAMETER = cast(bindparam("json_rows", type_=Text), JSON)
 STATEMENT_CACHE_SIZE = 512
 
 
@@ -50,22 +52,25 @@ def match_any(
 
 def _select_json_rows(table: Table, column_names: Iterable[str]) -> TableValuedAlias:
     columns = [column(name, table.c[name].type) for name in column_names]
-    json_rows = func.json_to_recordset(cast(bindparam("json_rows", type_=Text), JSON))
+    json_rows = func.json_to_recordset(JSON_PARAMETER)
     return json_rows.table_valued(*columns).render_derived(with_types=True)
 
 
 @lru_cache(STATEMENT_CACHE_SIZE)
 def _build_insert(table: Table, column_names: tuple[str, ...]) -> Executable:
-    rows = _select_json_rows(table, column_names)
-    return (
+    """Insert the new rows, and select the ids of the others, which are normally none."""
+    rows = select(_select_json_rows(table, column_names)).cte()
+    inserted = (
         insert(table)
         .from_select(
             ["store_id", "sequence", *column_names],
             select(STORE_ID_PARAMETER, SEQUENCE_PARAMETER, *rows.c),
         )
         .on_conflict_do_nothing()
-        .returning(cast(table.c.id, Text))
+        .returning(table.c.id)
+        .cte()
     )
+    return except_all(select(rows.c.id), select(inserted.c.id))
 
 
 def _select_stored_row(table: Table, record_id: ColumnElement[Any]) -> LateralFromClause:
@@ -99,10 +104,12 @@ def _build_update(table: Table, column_names: tuple[str, ...], is_increment: boo
 
 @lru_cache(STATEMENT_CACHE_SIZE)
 def _build_lookup(table: Table, column_names: tuple[str, ...]) -> Executable:
-    rows = _select_json_rows(table, ["id"])
-    stored = _select_stored_row(table, rows.c.id)
+    """Select each stored id's ordinal number, since parsing the id takes longer than the query."""
+    ids = func.json_array_elements_text(JSON_PARAMETER)
+    rows = ids.table_valued("value", with_ordinality="ordinal").render_derived()
+    stored = _select_stored_row(table, cast(rows.c.value, Uuid))
     columns = [stored.c.get(name, null()) for name in column_names]
-    return select(cast(stored.c.id, Text), *columns).select_from(rows.join(stored, true()))
+    return select(rows.c.ordinal, *columns).select_from(rows.join(stored, true()))
 
 
 def _group_by_columns(
@@ -123,7 +130,7 @@ class StoreWriter:
     store_id: UUID
     sequence: int
 
-    def _bind_rows(self, rows: Sequence[JsonObject]) -> JsonObject:
+    def _bind_rows(self, rows: Sequence[JsonObject | UUID]) -> JsonObject:
         return {
             "target_store_id": self.store_id,
             "new_sequence": self.sequence,
@@ -134,19 +141,18 @@ class StoreWriter:
         self, table: Table, ids: Iterable[UUID], *column_names: str
     ) -> dict[UUID, tuple[Any, ...]]:
         """Return `column_names` of each stored row of `ids`. A column that `table` lacks is null."""
-        # Parsing each returned id would take longer than the query.
-        ids_by_text = {str(record_id): record_id for record_id in ids}
-        parameters = self._bind_rows([{"id": id_text} for id_text in ids_by_text])
-        rows = self.connection.execute(_build_lookup(table, column_names), parameters).all()
-        return {ids_by_text[row[0]]: row[1:] for row in rows}
+        id_list = list(ids)
+        statement = _build_lookup(table, column_names)
+        rows = self.connection.execute(statement, self._bind_rows(id_list)).all()
+        return {id_list[row[0] - 1]: row[1:] for row in rows}
 
-    def insert_rows(self, table: Table, rows: Iterable[JsonObject]) -> set[str]:
-        """Insert the rows whose id is new, and return those ids as text."""
-        inserted_ids: set[str] = set()
+    def insert_rows(self, table: Table, rows: Iterable[JsonObject]) -> list[UUID]:
+        """Insert the rows whose id is new, and return the id of each row that was skipped."""
+        skipped_ids: list[UUID] = []
         for column_names, group in _group_by_columns(rows):
             statement = _build_insert(table, column_names)
-            inserted_ids.update(self.connection.scalars(statement, self._bind_rows(group)))
-        return inserted_ids
+            skipped_ids += self.connection.scalars(statement, self._bind_rows(group))
+        return skipped_ids
 
     def update_rows(
         self, table: Table, rows: Iterable[JsonObject], *, is_increment: bool = False

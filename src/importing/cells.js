@@ -11,7 +11,7 @@ const PLACEHOLDER_PATTERN = /^(?:[\s.*_–—-]*|N\.?\/?A\.?|NULL|NONE|-BLANK-)$
 const NATIVE_DIGIT_PATTERN = /[०-९]/g;
 const EXPONENT_PATTERN = /^-?\d+(?:\.\d+)?E[-+]?\d\d?$/i;
 const NEGATIVE_PATTERN = /^\((.+)\)$|^(.*\d)-$|^[−–] ?(.+)$/;
-const SPACE_GROUPING_PATTERN = /(\d) (?=\d{2,3}\b)/g;
+const SPACE_GROUPING_PATTERN = /^-?\d{1,3}(?: \d\d)*(?: \d{3})+(?:[.,]\d+)?$/;
 const DOT_GROUPING_PATTERN = /^\d{1,3}(?:\.\d{3})+,\d{1,2}$/;
 
 // Day 0 of the spreadsheet calendar, for dates after February 1900.
@@ -48,10 +48,16 @@ export const normalizeNumberText = cellText => {
   if (EXPONENT_PATTERN.test(text)) {
     return Number(text).toFixed(6);
   }
-  return DOT_GROUPING_PATTERN.test(text)
-    ? text.replace(/\./g, '')
-    : text.replace(NEGATIVE_PATTERN, '-$1$2$3').replace(SPACE_GROUPING_PATTERN, '$1,');
+  return DOT_GROUPING_PATTERN.test(text) || SPACE_GROUPING_PATTERN.test(text)
+    ? text.replace(/ |\.(?=.*,)/g, '')
+    : text.replace(NEGATIVE_PATTERN, '-$1$2$3');
 };
+
+export const hasDecimalComma = text => /\d,\d\d?$/.test(text);
+
+/** In a file with decimal commas, `1.550` is a grouped whole number. */
+export const removeGroupingDots = text =>
+  /^-?[1-9]\d{0,2}(?:\.\d{3})+$/.test(text) ? text.replace(/\./g, '') : text;
 
 /** Rewrites a date serial or a date that lost its leading zero, and returns '' for "no date". */
 export const normalizeDateText = cellText => {

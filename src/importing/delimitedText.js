@@ -26,8 +26,13 @@ export const parseDelimitedText = text => {
     newline: '\n',
     preview: MAX_ROW_COUNT + 1,
   });
-  if (errors.length > 0) {
-    throw new RuleError('importing:errors.unclosedQuote', { rowNumber: errors[0].row + 1 });
+  // An unescaped inch mark, as in `"CREPE 4" ROLL"`, is harmless if its cell still ends in time.
+  const hasOverrun = cell => cell.includes('\n') || cell.includes(`"${delimiter}`);
+  const error = errors.find(
+    ({ code, row }) => code === 'MissingQuotes' || data[row]?.some(hasOverrun)
+  );
+  if (error) {
+    throw new RuleError('importing:errors.unclosedQuote', { rowNumber: error.row + 1 });
   }
   return data;
 };

@@ -1,10 +1,19 @@
 import { flagField } from '../parsing/parsedBill';
 import { getHeaderKey } from '../parsing/headers';
 
-import { cleanCell, isFilledCell, normalizeNumberText, pickFieldTexts } from './cells';
+import {
+  cleanCell,
+  hasDecimalComma,
+  isFilledCell,
+  normalizeNumberText,
+  pickFieldTexts,
+  removeGroupingDots,
+} from './cells';
 import { inferDateOrder } from './dateOrder';
 import { hasTag, listSampleRows } from './layout';
 import { readShiftedRow } from './shiftedRows';
+
+const NUMBER_FIELDS = ['quantity', 'rate', 'mrp', 'sellingPrice', 'amount', 'dues', 'advance'];
 
 // The whole cell must match: TOTAL CARE is a product.
 const TOTAL_PATTERN =
@@ -43,6 +52,22 @@ const countColumns = layout => {
   );
 };
 
+/** Returns a function from a row's cells to `{field: text}`, in the file's own number style. */
+const createTextPicker = layout => {
+  const { columnIndexes } = layout;
+  const numberFields = NUMBER_FIELDS.filter(field => field in columnIndexes);
+  const usesDecimalComma = listSampleRows(layout).some(cells =>
+    numberFields.some(field => hasDecimalComma(cleanCell(cells[columnIndexes[field]])))
+  );
+  return cells => {
+    const texts = pickFieldTexts(cells, columnIndexes);
+    for (const field of usesDecimalComma ? numberFields : []) {
+      texts[field] = removeGroupingDots(texts[field]);
+    }
+    return texts;
+  };
+};
+
 /** Returns why a row that is not empty holds no record, or null if it holds one. */
 const classifyRow = (cells, texts, { headers, columnIndexes, recordTag }) => {
   const hasTypeColumn = getHeaderKey(headers[0]) === 'type';
@@ -73,6 +98,7 @@ const classifyRow = (cells, texts, { headers, columnIndexes, recordTag }) => {
 export const createRowReader = (layout, parseRecord) => {
   const { sheet, columnIndexes } = layout;
   const dateOrder = layout.dateOrder ?? inferDateOrder(layout).dateOrder;
+  const pickTexts = createTextPicker(layout);
   const table = { columnIndexes, columnCount: countColumns(layout) };
 
   return rowIndex => {
@@ -81,13 +107,13 @@ export const createRowReader = (layout, parseRecord) => {
       return null;
     }
     const rowNumber = rowIndex + 1;
-    const texts = pickFieldTexts(cells, columnIndexes);
+    const texts = pickTexts(cells);
     const skipReason = classifyRow(cells, texts, layout);
     if (skipReason) {
       return { rowNumber, skipReason, text: cells.map(cleanCell).filter(Boolean).join(' ') };
     }
     const readRecord = rowCells =>
-      parseRecord(rowCells === cells ? texts : pickFieldTexts(rowCells, columnIndexes), dateOrder);
+      parseRecord(rowCells === cells ? texts : pickTexts(rowCells), dateOrder);
     return { rowNumber, record: readShiftedRow(cells, table, readRecord) };
   };
 };

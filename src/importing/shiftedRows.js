@@ -14,7 +14,7 @@ const JOINED_TEXT_PATTERNS = Object.entries({
   composition: WORDS_PATTERN,
   pack: ANY_TEXT_PATTERN,
   address: ANY_TEXT_PATTERN,
-  batchNo: ANY_TEXT_PATTERN,
+  batchNo: /^[\w /-]+,[\w /-]+$/,
   quantity: GROUPED_NUMBER_PATTERN,
   rate: GROUPED_NUMBER_PATTERN,
   mrp: GROUPED_NUMBER_PATTERN,
@@ -22,6 +22,8 @@ const JOINED_TEXT_PATTERNS = Object.entries({
   invoiceTotal: GROUPED_NUMBER_PATTERN,
   dues: GROUPED_NUMBER_PATTERN,
 });
+// The `040.00` of `1,040.00` is no price by itself.
+const DIGIT_GROUP_PATTERN = /^0\d\d\.\d+$/;
 const MAX_JOIN_COUNT = 3;
 const FIGURE_FIELDS = ['quantity', 'ratePaise', 'mrpPaise', 'duesPaise'];
 // A reading with this many fewer values than the fullest one is still a rival to it.
@@ -91,7 +93,9 @@ export const readShiftedRow = (cells, { columnIndexes, columnCount }, readRecord
     return record;
   }
   const joinCount = Math.min(cells.length - columnCount, MAX_JOIN_COUNT);
-  const joinedRows = listJoinedRows(cells, columnIndexes, joinCount);
+  const joinedRows = listJoinedRows(cells, columnIndexes, joinCount).filter(
+    rowCells => !rowCells.some(cell => DIGIT_GROUP_PATTERN.test(cell))
+  );
   const fittingReadings = rankReadings(
     joinedRows.filter(rowCells => !hasOverflow(rowCells)),
     readRecord

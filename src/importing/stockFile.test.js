@@ -182,6 +182,20 @@ test('rejoins prices that unquoted digit grouping has split', async () => {
   expect(lines[4]).toMatchObject({ quantity: 35, ratePaise: 104000, mrpPaise: 145000 });
 });
 
+test('keeps an unescaped inch mark inside a quoted name', async () => {
+  const lines = await readLines(joinLines('Item,Qty', '"CREPE 4" ROLL",3', '"Cofril",4'));
+
+  expect(lines.map(line => line.name)).toEqual(['CREPE 4" ROLL', 'Cofril']);
+});
+
+test('takes a dot for digit grouping only in a file with decimal commas', async () => {
+  const commaLines = await readCsvRows({ mrp: '1.550' }, { mrp: '1 181,1' });
+  const pointLines = await readCsvRows({ mrp: '1.550' }, { mrp: '1,181.1' });
+
+  expect(commaLines.map(line => line.mrpPaise)).toEqual([155000, 118110]);
+  expect(pointLines.map(line => line.mrpPaise)).toEqual([155, 118110]);
+});
+
 test('ignores a note in a column without a header', async () => {
   const lines = await readLines(joinLines('Item,Batch,Qty,MRP', 'Cofril,C1,4,132,check shelf'));
 

@@ -1,5 +1,10 @@
 import { RouteName } from '../../../src/navigation/routeNames';
-import { createPickedFile, joinLines, readSample } from '../../../test/support/importFiles';
+import {
+  createPickedFile,
+  encodeWorkbook,
+  joinLines,
+  readSample,
+} from '../../../test/support/importFiles';
 
 const STOCK_FILE = createPickedFile(
   'Stock report 10-01-2027.csv',
@@ -14,11 +19,13 @@ const STOCK_FILE = createPickedFile(
   )
 );
 const LONG_STOCK_FILE = createPickedFile(
-  'Stock.csv',
-  joinLines(
-    'Item,Batch,Exp,Qty,MRP',
-    ...Array.from({ length: 5000 }, (_, index) => `Item ${index},B1,03/68,4,25`)
-  )
+  'Stock.xlsx',
+  encodeWorkbook({
+    Stock: [
+      ['Item', 'Batch', 'Exp', 'Qty', 'MRP'],
+      ...Array.from({ length: 5000 }, (_, index) => [`Item ${index}`, 'B1', '03/68', 4, 25]),
+    ],
+  })
 );
 const DOUBTFUL_FILE = createPickedFile(
   'Stock.csv',
@@ -62,7 +69,7 @@ export const scenes = [
       await waitForText('Move in without typing');
       await capture('list');
       await press('Copy from another store');
-      await waitForText('Copy the medicines of');
+      await waitForText('Choose a store to copy');
     },
   },
   createFileScene(

@@ -56,8 +56,7 @@ export const ColumnsStep = ({ file, error, notice, actionLabel, onChange, onConf
         {doubtfulText ? (
           <Card>
             <ChoiceField
-              label={t('columns.dateOrder')}
-              hint={doubtfulText}
+              label={t('columns.dateOrder', { text: doubtfulText })}
               options={DATE_ORDERS.map(value => ({ value, label: t(`columns.${value}`) }))}
               value={layout.dateOrder ?? null}
               onChange={dateOrder => changeLayout({ ...layout, dateOrder })}

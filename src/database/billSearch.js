@@ -1,5 +1,5 @@
 import { addDays, getStartOfDate } from '../domain/dates';
-import { parseDate } from '../parsing/dates';
+import { parseCalendarDate } from '../parsing/dates';
 
 // `billsByNumberSuffix` indexes this many trailing digits.
 const INDEXED_DIGIT_COUNT = 3;
@@ -39,7 +39,7 @@ export const createSearchCondition = (query, currentYear) => {
   if (/^\+?\d[\d ]*$/.test(query)) {
     return createDigitsCondition(query.replace(/\D/g, ''));
   }
-  const date = parseDate(query) ?? parseDate(`${query} ${currentYear}`);
+  const date = parseCalendarDate(query) ?? parseCalendarDate(`${query} ${currentYear}`);
   if (date) {
     return createDateCondition(date, date);
   }

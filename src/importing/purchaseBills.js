@@ -1,6 +1,6 @@
 import { matchesGstinPattern, normalizeGstin } from '../domain/gst';
 import { BASIS_POINTS_PER_WHOLE, PAISE_PER_RUPEE } from '../domain/money';
-import { parseDate } from '../parsing/dates';
+import { parseCalendarDate } from '../parsing/dates';
 import { mapFileHeaders } from '../parsing/fileHeaders';
 import { createParsedBill } from '../parsing/parsedBill';
 
@@ -99,7 +99,7 @@ const createBill = (lines, outerTexts, dateOrder) => {
     supplierGstin: matchesGstinPattern(gstin) ? gstin : null,
     supplierCode: getText('supplierCode') || null,
     invoiceNo: getText('invoiceNo') || null,
-    invoiceDate: parseDate(normalizeDateText(getText('invoiceDate')), dateOrder),
+    invoiceDate: parseCalendarDate(normalizeDateText(getText('invoiceDate')), dateOrder),
     printedTotalPaise: parseMoneyText(getText('invoiceTotal')) || null,
     lines: lines.map(({ texts, ...line }) => line),
   });

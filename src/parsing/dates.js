@@ -105,7 +105,7 @@ export const parseExpiry = (value, dateOrder = 'dayFirst') => {
 };
 
 /** Parses a date that has a day, such as `09/01/2027`, `09012027` or `9-Jan-27`, or gives null. */
-export const parseDate = (value, dateOrder = 'dayFirst') => {
+export const parseCalendarDate = (value, dateOrder = 'dayFirst') => {
   const fields = parseDateFields(value, dateOrder);
   return fields?.day ? joinDate(fields.year, fields.month, fields.day) : null;
 };

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import moment from 'moment';
 
 import { getMonthEnd } from '../domain/dates';
-import { detectDateOrder, isBlankDate, parseDate, parseExpiry } from './dates';
+import { detectDateOrder, isBlankDate, parseCalendarDate, parseExpiry } from './dates';
 
 const EXPIRY_FORMATS = [
   'M/YY',
@@ -49,12 +49,12 @@ test('parseExpiry reads DDMMYYYY that lost its leading zero', () => {
   expect(parseExpiry(1032028)).toBe('2028-03-31');
 });
 
-test('parseDate reads the day first', () => {
-  expect(parseDate('09/01/2027')).toBe('2027-01-09');
+test('parseCalendarDate reads the day first', () => {
+  expect(parseCalendarDate('09/01/2027')).toBe('2027-01-09');
 });
 
-test('parseDate rejects a date without a day', () => {
-  expect(parseDate('01/2027')).toBeNull();
+test('parseCalendarDate rejects a date without a day', () => {
+  expect(parseCalendarDate('01/2027')).toBeNull();
 });
 
 test.each(['', '  -   -', '00000000', 'N/A'])('isBlankDate accepts %p', text => {

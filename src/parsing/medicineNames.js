@@ -38,7 +38,7 @@ export const tokenizeMedicineName = name => {
 /** Returns one key for `Amlorin-5mg Tablet` and `AMLORIN 5 TAB 15'S`. */
 export const normalizeMedicineName = name => tokenizeMedicineName(name).join(' ');
 
-export const isDosageForm = word => FORM_BY_SPELLING.has(word);
+const isDosageForm = word => FORM_BY_SPELLING.has(word);
 
 const LETTER_BY_LOOKALIKE = { 0: 'O', 1: 'I', 5: 'S', 8: 'B' };
 

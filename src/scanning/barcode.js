@@ -103,7 +103,7 @@ export const parseBarcode = payload => {
 };
 
 /** The longest value of `barcodes.code`. */
-export const MAX_BARCODE_KEY_LENGTH = 200;
+const MAX_BARCODE_KEY_LENGTH = 200;
 
 /** Returns the value of `barcodes.code` for `payload`: its GTIN, or else its own text. */
 export const getBarcodeKey = payload =>

@@ -1,7 +1,5 @@
 export const sumValues = values => values.reduce((sum, value) => sum + value, 0);
 
-export const getMean = values => sumValues(values) / values.length;
-
 /** Returns the element at `fraction` of the sorted `values`, or undefined if there are none. */
 export const getQuantile = (values, fraction) =>
   [...values].sort((left, right) => left - right)[Math.round((values.length - 1) * fraction)];

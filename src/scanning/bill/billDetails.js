@@ -1,6 +1,6 @@
 import { hasValidCheckCharacter, matchesGstinPattern } from '../../domain/gst';
 import { replaceLookalikes } from '../../parsing/confusables';
-import { parseDate } from '../../parsing/dates';
+import { parseCalendarDate } from '../../parsing/dates';
 import { groupTextRows, matchWords } from '../geometry/textRows';
 import { getExtent, getHorizontalGap, joinTexts } from '../geometry/words';
 import { findMaximum, getMedian } from '../statistics';
@@ -66,7 +66,7 @@ const readInvoiceNo = text =>
 
 const readLeadingDate = text => {
   const match = DATE_PATTERN.exec(text);
-  return match?.index === 0 ? parseDate(match[0]) : null;
+  return match?.index === 0 ? parseCalendarDate(match[0]) : null;
 };
 
 /** A label's amount is the only number after it; several numbers are a row of a tax summary. */

@@ -12,7 +12,7 @@ import {
 } from './cellValues';
 
 // A cost says how unlike a field's values a text is: 0 is typical and MISMATCH_COST is impossible.
-export const MISMATCH_COST = 4;
+const MISMATCH_COST = 4;
 const GARBLED_COST = 2.6;
 const LEGAL_TAX_BASIS_POINTS = GST_RATES.flatMap(rate => [100 * rate, 50 * rate]);
 

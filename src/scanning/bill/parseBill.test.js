@@ -205,6 +205,14 @@ test.each([[[]], [['Paracetamol Tablets IP', 'B.No. FV2417']]])('%j has no lines
   expect(parseText(textLines).lines).toEqual([]);
 });
 
+test('coordinates given as text are refused', () => {
+  const scanResult = mapWords(createScanResult(MARG_BILL), word => ({
+    ...word,
+    x: String(word.x),
+  }));
+  expect(() => parseBillPage(scanResult)).toThrow('numeric coordinates');
+});
+
 test('a value that is no ScanResult is refused', () => {
   expect(() => parseBillPage({ blocks: [] })).toThrow('scanResult must have the shape');
 });

@@ -39,25 +39,28 @@ export const extractMatches = (word, pattern) =>
 
 const isValidWord = word =>
   typeof word?.text === 'string' &&
-  [word.x, word.y, word.width, word.height].every(Number.isFinite) &&
-  word.width > 0 &&
-  word.height > 0;
+  [word.x, word.y, word.width, word.height].every(Number.isFinite);
+
+const isValidLine = line => Array.isArray(line?.words) && line.words.every(isValidWord);
+
+const hasArea = word => word.width > 0 && word.height > 0;
 
 /**
  * Flattens a ScanResult. Confidences given as percentages are scaled to 0 to 1.
  *
  * @returns {Word[]}
- * @throws {TypeError} If `scanResult` has no `lines` array of `{words}`.
+ * @throws {TypeError} If `scanResult` does not have the shape of a ScanResult.
  */
 export const listWords = scanResult => {
-  if (
-    !Array.isArray(scanResult?.lines) ||
-    !scanResult.lines.every(line => Array.isArray(line?.words))
-  ) {
-    throw new TypeError('scanResult must have the shape {lines: [{words: [...]}]}');
+  if (!Array.isArray(scanResult?.lines) || !scanResult.lines.every(isValidLine)) {
+    throw new TypeError(
+      'scanResult must have the shape {lines: [{words: [{text, x, y, width, height}]}]}, with numeric coordinates'
+    );
   }
   const words = scanResult.lines.flatMap((line, lineIndex) =>
-    line.words.filter(isValidWord).map(word => ({ ...word, lineIndex }))
+    line.words
+      .filter(word => hasArea(word) && word.text !== '')
+      .map(word => ({ ...word, lineIndex }))
   );
   const confidenceScale = words.some(word => word.confidence > 1) ? 100 : 1;
   return words.map(({ text, x, y, width, height, confidence, lineIndex }) => ({

@@ -54,6 +54,7 @@ def upgrade() -> None:
         sa.Column("dues_paise", sa.BigInteger(), server_default="0", nullable=False),
         sa.Column("edited_at", sa.BigInteger(), server_default="0", nullable=False),
         sa.Column("edit_change_id", sa.Uuid(), nullable=True),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
         sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_customers")),
     )
     op.create_index(
@@ -77,6 +78,7 @@ def upgrade() -> None:
         sa.Column("created_by", sa.Uuid(), nullable=False),
         sa.Column("edited_at", sa.BigInteger(), server_default="0", nullable=False),
         sa.Column("edit_change_id", sa.Uuid(), nullable=True),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
         sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_day_closings")),
     )
     op.create_index(
@@ -99,6 +101,7 @@ def upgrade() -> None:
         sa.Column("archived_at", sa.BigInteger(), nullable=True),
         sa.Column("edited_at", sa.BigInteger(), server_default="0", nullable=False),
         sa.Column("edit_change_id", sa.Uuid(), nullable=True),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
         sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_doctors")),
     )
     op.create_index(
@@ -139,6 +142,13 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_outbox_mails_next_attempt_at"), "outbox_mails", ["next_attempt_at"], unique=False
+    )
+    op.create_table(
+        "prefix_claims",
+        sa.Column("gstin", sa.Text(), nullable=False),
+        sa.Column("invoice_prefix", sa.Text(), nullable=False),
+        sa.Column("holder_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("gstin", "invoice_prefix", name=op.f("pk_prefix_claims")),
     )
     op.create_table(
         "rate_limit_counters",
@@ -195,9 +205,9 @@ def upgrade() -> None:
         sa.Column("staff_discount_limit_basis_points", sa.BigInteger(), nullable=True),
         sa.Column("edited_at", sa.BigInteger(), server_default="0", nullable=False),
         sa.Column("edit_change_id", sa.Uuid(), nullable=True),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
         sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_stores")),
     )
-    op.create_index(op.f("ix_stores_gstin"), "stores", ["gstin"], unique=False)
     op.create_index(
         op.f("ix_stores_store_id_sequence"),
         "stores",
@@ -220,6 +230,7 @@ def upgrade() -> None:
         sa.Column("archived_at", sa.BigInteger(), nullable=True),
         sa.Column("edited_at", sa.BigInteger(), server_default="0", nullable=False),
         sa.Column("edit_change_id", sa.Uuid(), nullable=True),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
         sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_suppliers")),
     )
     op.create_index(
@@ -255,6 +266,7 @@ def upgrade() -> None:
         sa.Column("status", sa.Text(), server_default="booked", nullable=False),
         sa.Column("edited_at", sa.BigInteger(), server_default="0", nullable=False),
         sa.Column("edit_change_id", sa.Uuid(), nullable=True),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
         sa.ForeignKeyConstraint(
             ["store_id", "customer_id"],
             ["customers.store_id", "customers.id"],
@@ -442,6 +454,7 @@ def upgrade() -> None:
         sa.Column("archived_at", sa.BigInteger(), nullable=True),
         sa.Column("edited_at", sa.BigInteger(), server_default="0", nullable=False),
         sa.Column("edit_change_id", sa.Uuid(), nullable=True),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
         sa.ForeignKeyConstraint(
             ["store_id", "preferred_supplier_id"],
             ["suppliers.store_id", "suppliers.id"],
@@ -515,6 +528,7 @@ def upgrade() -> None:
         sa.Column("created_by", sa.Uuid(), nullable=False),
         sa.Column("edited_at", sa.BigInteger(), server_default="0", nullable=False),
         sa.Column("edit_change_id", sa.Uuid(), nullable=True),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
         sa.ForeignKeyConstraint(
             ["store_id", "supplier_id"],
             ["suppliers.store_id", "suppliers.id"],
@@ -539,6 +553,7 @@ def upgrade() -> None:
         sa.Column("column_indexes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("edited_at", sa.BigInteger(), server_default="0", nullable=False),
         sa.Column("edit_change_id", sa.Uuid(), nullable=True),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
         sa.ForeignKeyConstraint(
             ["store_id", "supplier_id"],
             ["suppliers.store_id", "suppliers.id"],
@@ -592,6 +607,8 @@ def upgrade() -> None:
         sa.Column("total_paise", sa.BigInteger(), nullable=False),
         sa.Column("business_date", sa.Date(), nullable=False),
         sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("reversed_at", sa.BigInteger(), nullable=True),
+        sa.Column("reversed_by", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.BigInteger(), nullable=False),
         sa.Column("created_by", sa.Uuid(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -618,6 +635,7 @@ def upgrade() -> None:
         sa.Column("archived_at", sa.BigInteger(), nullable=True),
         sa.Column("edited_at", sa.BigInteger(), server_default="0", nullable=False),
         sa.Column("edit_change_id", sa.Uuid(), nullable=True),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
         sa.ForeignKeyConstraint(
             ["store_id", "medicine_id"],
             ["medicines.store_id", "medicines.id"],
@@ -649,6 +667,7 @@ def upgrade() -> None:
         sa.Column("quantity", sa.BigInteger(), server_default="0", nullable=False),
         sa.Column("edited_at", sa.BigInteger(), server_default="0", nullable=False),
         sa.Column("edit_change_id", sa.Uuid(), nullable=True),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
         sa.ForeignKeyConstraint(
             ["store_id", "medicine_id"],
             ["medicines.store_id", "medicines.id"],
@@ -700,6 +719,7 @@ def upgrade() -> None:
         sa.Column("sent_at", sa.BigInteger(), nullable=True),
         sa.Column("edited_at", sa.BigInteger(), server_default="0", nullable=False),
         sa.Column("edit_change_id", sa.Uuid(), nullable=True),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
         sa.ForeignKeyConstraint(
             ["store_id", "purchase_id"],
             ["purchases.store_id", "purchases.id"],
@@ -778,6 +798,7 @@ def upgrade() -> None:
         sa.Column("created_by", sa.Uuid(), nullable=False),
         sa.Column("edited_at", sa.BigInteger(), server_default="0", nullable=False),
         sa.Column("edit_change_id", sa.Uuid(), nullable=True),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
         sa.ForeignKeyConstraint(
             ["store_id", "medicine_id"],
             ["medicines.store_id", "medicines.id"],
@@ -802,6 +823,7 @@ def upgrade() -> None:
         sa.Column("medicine_id", sa.Uuid(), nullable=False),
         sa.Column("edited_at", sa.BigInteger(), server_default="0", nullable=False),
         sa.Column("edit_change_id", sa.Uuid(), nullable=True),
+        sa.Column("field_versions", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
         sa.ForeignKeyConstraint(
             ["store_id", "medicine_id"],
             ["medicines.store_id", "medicines.id"],
@@ -1218,12 +1240,12 @@ def downgrade() -> None:
         table_name="stores",
         postgresql_where=sa.text("sequence IS NOT NULL"),
     )
-    op.drop_index(op.f("ix_stores_gstin"), table_name="stores")
     op.drop_table("stores")
     op.drop_table("store_counters")
     op.drop_table("stock_alerts")
     op.drop_table("stock_alert_summaries")
     op.drop_table("rate_limit_counters")
+    op.drop_table("prefix_claims")
     op.drop_index(op.f("ix_outbox_mails_next_attempt_at"), table_name="outbox_mails")
     op.drop_table("outbox_mails")
     op.drop_index(

@@ -2,7 +2,7 @@ import { createRuntime } from '../../src/runtime';
 import { signedIn, storeSelected } from '../../src/slices/session';
 import { signIn } from './accounts';
 
-const waitForRehydration = persistor =>
+export const waitForRehydration = persistor =>
   new Promise(resolve => {
     persistor.subscribe(() => persistor.getState().bootstrapped && resolve());
   });

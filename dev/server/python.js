@@ -24,6 +24,13 @@ export const prepareDatabase = async env => {
   await runPython(['-m', 'alembic', 'upgrade', 'head'], env);
 };
 
+/** Creates the database at `env.DATABASE_URL` from the SQL file at `dumpPath`. */
+export const restoreDatabase = async (env, dumpPath) => {
+  await runPython([MANAGE_SERVICES_PATH, 'create-database'], env);
+  const args = ['--set', 'ON_ERROR_STOP=1', '--file', dumpPath, env.DATABASE_URL];
+  await waitForSuccess(startProcess('psql', args, { env }));
+};
+
 export const dropDatabase = env => runPython([MANAGE_SERVICES_PATH, 'drop-database'], env);
 
 export const getUvicornArguments = port => [

@@ -1,12 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { getServerEnvironment, HOST, replaceDatabaseName } from './environment';
 import { findFreePort, waitForUrl } from './processes';
-import { dropDatabase, getUvicornArguments, prepareDatabase, startPython } from './python';
+import { dropDatabase, getUvicornArguments, prepareDatabase, restoreDatabase, startPython } from './python';
 
 /**
- * Returns the real API with a PostgreSQL database of its own. `initialize` creates the database and
- * starts the API on a free port; `stop` and `start` keep the port and the data; `dispose` stops the
- * API and drops the database.
+ * Returns the real API with a PostgreSQL database of its own. `initialize` creates the database,
+ * from the SQL file `dumpPath` if given, migrates it and starts the API on a free port; `stop` and
+ * `start` keep the port and the data; `dispose` stops the API and drops the database.
  */
 export const createTemporaryServer = environmentOverrides => {
   const baseEnvironment = getServerEnvironment();
@@ -22,7 +22,10 @@ export const createTemporaryServer = environmentOverrides => {
     environment: env,
     url: null,
     getOutput: () => uvicorn.getOutput(),
-    async initialize() {
+    async initialize({ dumpPath } = {}) {
+      if (dumpPath) {
+        await restoreDatabase(env, dumpPath);
+      }
       await prepareDatabase(env);
       server.url = `http://${HOST}:${await findFreePort()}`;
       await server.start();

@@ -34,9 +34,10 @@ const injectDiskErrors = (sqlite, device) => ({
 /**
  * Returns a signed-in device that runs the app's repositories and sync code without screens. It has
  * not synced yet. Tests set `transport` (see `createFaultyAdapter`), `clockErrorMs` and
- * `writesUntilFailure`.
+ * `writesUntilFailure`. `options.directory` holds the SQLite file and `options.webStorage` the
+ * keychain; both are in memory by default.
  */
-export const createSimulatedDevice = async (apiUrl, initialAccount, { pageRowCount } = {}) => {
+export const createSimulatedDevice = async (apiUrl, initialAccount, options = {}) => {
   const device = {
     account: initialAccount,
     transport: {},
@@ -57,7 +58,7 @@ export const createSimulatedDevice = async (apiUrl, initialAccount, { pageRowCou
       },
       axiosOptions: {
         adapter: createFaultyAdapter(device.transport),
-        params: { limit: pageRowCount },
+        params: { limit: options.pageRowCount },
       },
     });
     storeFiles = createStoreFiles(services);
@@ -80,21 +81,21 @@ export const createSimulatedDevice = async (apiUrl, initialAccount, { pageRowCou
     await device.restart();
   };
   /** Keeps the SQLite file and loses the keychain, as when a backup is restored to a new phone. */
-  device.replaceKeychain = async () => {
-    services = { ...services, ...createStorageServices(createMemoryStorage()) };
+  device.replaceKeychain = async (webStorage = createMemoryStorage()) => {
+    services = { ...services, ...createStorageServices(webStorage) };
     await device.signIn(device.account);
   };
-  device.reinstall = async () => {
+  device.reinstall = async ({ directory, webStorage } = {}) => {
     services = {
       config: { apiUrl, deviceName: 'Simulated phone' },
       clock: { now: () => Date.now() + device.clockErrorMs },
-      sqlite: injectDiskErrors(createNodeSqlite(), device),
+      sqlite: injectDiskErrors(createNodeSqlite(directory), device),
       files,
     };
-    await device.replaceKeychain();
+    await device.replaceKeychain(webStorage);
   };
 
-  await device.reinstall();
+  await device.reinstall(options);
   return device;
 };
 

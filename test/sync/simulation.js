@@ -27,7 +27,7 @@ const pickWeighted = (random, items) => {
   return items.find(item => (remainder -= item.weight) < 0);
 };
 
-const listQueuedChanges = async ({ database }) =>
+export const listQueuedChanges = async ({ database }) =>
   (await database.all('SELECT type, payload FROM pendingChanges')).map(parseChange);
 
 const ignoreErrors = async (promise, isExpected) => {
@@ -40,7 +40,8 @@ const ignoreErrors = async (promise, isExpected) => {
   }
 };
 
-const runOperation = async ({ random }, { context, database }) => {
+/** Runs one random operation that the device's user may perform. */
+export const runOperation = async ({ random }, { context, database }) => {
   if ((await getSyncState(database)).isCatalogueReady) {
     const isOwner = context.user.role === 'owner';
     const allowedOperations = OPERATIONS.filter(({ isOwnerOnly }) => isOwner || !isOwnerOnly);

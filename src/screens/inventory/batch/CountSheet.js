@@ -8,7 +8,7 @@ import { AppText, Banner, FormTextField, useToast } from '../../../widgets';
 import { QuantityFields, sumQuantityFields } from '../fields/QuantityFields';
 import { formatStock, getBatchUnits } from '../stockLabels';
 
-import { FormSheet } from './FormSheet';
+import { FormSheet } from '../../shared/FormSheet';
 
 const CountDifference = ({ batch, units }) => {
   const { t } = useTranslation('inventory');

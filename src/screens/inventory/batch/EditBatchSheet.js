@@ -9,7 +9,7 @@ import { useToast } from '../../../widgets';
 import { BatchFields } from '../fields/BatchFields';
 import { useConfirmPastExpiry } from '../fields/useConfirmPastExpiry';
 
-import { FormSheet } from './FormSheet';
+import { FormSheet } from '../../shared/FormSheet';
 
 /** Edits the number, expiry and prices of `batch`. Only edited fields are saved. */
 export const EditBatchSheet = ({ medicine, batch, onClose }) => {

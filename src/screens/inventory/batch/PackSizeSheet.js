@@ -8,7 +8,7 @@ import { AppText, Banner, useToast } from '../../../widgets';
 import { PackSizeField } from '../fields/MedicineFields';
 import { formatStock } from '../stockLabels';
 
-import { FormSheet } from './FormSheet';
+import { FormSheet } from '../../shared/FormSheet';
 
 /** Corrects the pack size of `batch`. `onMove` receives the row that then holds its stock. */
 export const PackSizeSheet = ({ medicine, batch, onMove, onClose }) => {

@@ -9,7 +9,7 @@ import { AppText, FormChoiceField, FormTextField, useToast } from '../../../widg
 import { QuantityFields, sumQuantityFields } from '../fields/QuantityFields';
 import { getBatchUnits } from '../stockLabels';
 
-import { FormSheet } from './FormSheet';
+import { FormSheet } from '../../shared/FormSheet';
 
 const CAUSES = ['expired', 'damaged', 'lost', 'other'];
 const MAX_NOTE_LENGTH = 150;

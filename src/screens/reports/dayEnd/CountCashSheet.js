@@ -6,7 +6,7 @@ import { calculateExpectedCash } from '../../../domain/dayEnd';
 import { useStoreContext } from '../../../hooks/useStoreContext';
 import { formatMoneyShort } from '../../../localization';
 import { Banner, FieldRow, FormMoneyField, FormTextField, ValueRow } from '../../../widgets';
-import { FormSheet } from '../../inventory/batch/FormSheet';
+import { FormSheet } from '../../shared/FormSheet';
 
 import { describeCashDifference } from './cashDifference';
 

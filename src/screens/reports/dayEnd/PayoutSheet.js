@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { createCashPayout } from '../../../database/reports/dayEnd';
 import { useStoreContext } from '../../../hooks/useStoreContext';
 import { FormMoneyField, FormTextField } from '../../../widgets';
-import { FormSheet } from '../../inventory/batch/FormSheet';
+import { FormSheet } from '../../shared/FormSheet';
 
 /** Records cash that the signed-in user takes from the drawer. */
 export const PayoutSheet = ({ onClose }) => {

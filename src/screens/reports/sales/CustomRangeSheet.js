@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_RANGE_DAY_COUNT, countRangeDays } from '../../../domain/reportPeriods';
 import { FieldRow, FormDateField } from '../../../widgets';
-import { FormSheet } from '../../inventory/batch/FormSheet';
+import { FormSheet } from '../../shared/FormSheet';
 
 /** Asks for the first and last date of a report, starting from `range`. */
 export const CustomRangeSheet = ({ range, today, onApply, onClose }) => {

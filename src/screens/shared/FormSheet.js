@@ -1,5 +1,5 @@
-import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { BottomSheet, Button, FormFields } from '../../../widgets';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { BottomSheet, Button, FormFields } from '../../widgets';
 
 /** A sheet with one form and its save button. */
 export const FormSheet = ({

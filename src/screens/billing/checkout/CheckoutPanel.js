@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import { formatMoneyShort } from '../../../localization';
 import { Button, Inline } from '../../../widgets';
-import { UpiQrCode } from '../../invoices/UpiQrCode';
+import { UpiQrCode } from '../../shared/UpiQrCode';
 import { useCartEnvironment, useOpenCartSheet } from '../cart/cartContext';
 import { useCartReview } from '../cart/useCartReview';
 import { PaymentChoice } from './PaymentChoice';

@@ -17,7 +17,7 @@ import {
   FormTextField,
   useToast,
 } from '../../../widgets';
-import { UpiQrCode } from '../../invoices/UpiQrCode';
+import { UpiQrCode } from '../../shared/UpiQrCode';
 
 const describeOutcome = (balancePaise, t) => {
   if (balancePaise === 0) {

@@ -6,7 +6,7 @@ import { saveBill } from '../../src/database/billSaving';
 import { updateBatch } from '../../src/database/stockAdjustments';
 import * as cartReview from '../../src/domain/cartReview';
 import { RouteName } from '../../src/navigation/routeNames';
-import * as batchText from '../../src/screens/billing/cart/batchText';
+import * as batchText from '../../src/screens/shared/batchText';
 import { sellBatches } from '../support/billing';
 import {
   BILL_SEARCH_LABEL,

@@ -15,7 +15,7 @@ import {
   QuantityStepper,
   Stack,
 } from '../../widgets';
-import { describeBatchNo, describeExpiry } from '../billing/cart/batchText';
+import { describeBatchNo, describeExpiry } from '../shared/batchText';
 
 const ReturnControls = ({ line, item: { quantity, isRestocked }, onChange }) => {
   const { t } = useTranslation('returns');

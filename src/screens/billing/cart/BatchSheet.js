@@ -7,7 +7,7 @@ import { useLiveQuery } from '../../../hooks/useLiveQuery';
 import { useToday } from '../../../hooks/useToday';
 import { formatQuantity, joinDetails } from '../../../localization';
 import { AppIcon, AppText, Banner, BottomSheet, Card, ListRow, QueryView } from '../../../widgets';
-import { describeBatchNo, describeExpiry, describePrice } from './batchText';
+import { describeBatchNo, describeExpiry, describePrice } from '../../shared/batchText';
 
 /** Changes the batch of `line`. Expired batches are listed but cannot be chosen. */
 export const BatchSheet = ({ line, notice, onClose }) => {

@@ -7,10 +7,10 @@ import { useCartSelector } from '../../../hooks/useCart';
 import { formatMoney, joinDetails } from '../../../localization';
 import { colors, spacing } from '../../../theme';
 import { AppIcon, AppText, Inline, Touchable } from '../../../widgets';
+import { describeBatch } from '../../shared/batchText';
+import { useOpenCartSheet } from './cartContext';
 import { LineControls } from './LineControls';
 import { LineProblem } from './LineProblem';
-import { describeBatch } from './batchText';
-import { useOpenCartSheet } from './cartContext';
 
 /** One cart line. It subscribes to its own line, so other lines' changes do not render it. */
 export const CartLine = memo(({ lineId }) => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatMoney, formatQuantity, joinDetails } from '../../../localization';
 import { ListRow } from '../../../widgets';
-import { describeExpiry } from '../cart/batchText';
+import { describeExpiry } from '../../shared/batchText';
 
 const getStockTag = (medicine, t) => {
   if (medicine.quantity === 0) {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatMoney, formatQuantity, joinDetails } from '../../../localization';
 import { AppText, BottomSheet, Button, Card, ListRow } from '../../../widgets';
-import { describeBatchNo, describeExpiry } from '../../billing/cart/batchText';
+import { describeBatchNo, describeExpiry } from '../../shared/batchText';
 
 /** Asks which batch is in the customer's hand when the scan does not settle it. */
 export const BatchQuestionSheet = ({

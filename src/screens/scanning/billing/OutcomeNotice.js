@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatQuantity, getErrorMessage, joinDetails } from '../../../localization';
 import { Banner } from '../../../widgets';
-import { describeBatch } from '../../billing/cart/batchText';
+import { describeBatch } from '../../shared/batchText';
 
 /** What became of the last scan, with the next step where there is one. */
 export const OutcomeNotice = ({ outcome, onLink, onAddStock }) => {

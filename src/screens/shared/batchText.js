@@ -1,4 +1,4 @@
-import { formatExpiry, formatMoney, joinDetails } from '../../../localization';
+import { formatExpiry, formatMoney, joinDetails } from '../../localization';
 
 export const describeExpiry = (expiry, t) =>
   expiry && t('billing:batch.expiry', { expiry: formatExpiry(expiry) });

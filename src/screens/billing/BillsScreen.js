@@ -19,7 +19,7 @@ import {
   TwoPane,
 } from '../../widgets';
 import { InvoicePane } from '../invoices/InvoicePane';
-import { BillDateFilter } from './BillDateFilter';
+import { BillDateFilter } from '../shared/BillDateFilter';
 import { BillRow } from './BillRow';
 
 /** Every bill, newest first and grouped by day. A tablet shows the invoice beside the list. */

@@ -6,7 +6,7 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useStoreContext } from '../../hooks/useStoreContext';
 import { useToday } from '../../hooks/useToday';
 import { Button, FieldRow, FilterChips, QueryView, Screen } from '../../widgets';
-import { BillDateFilter } from '../billing/BillDateFilter';
+import { BillDateFilter } from '../shared/BillDateFilter';
 
 import { CountCashSheet } from './dayEnd/CountCashSheet';
 import { DayEndBody } from './dayEnd/DayEndBody';

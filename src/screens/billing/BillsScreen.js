@@ -20,7 +20,7 @@ import {
 } from '../../widgets';
 import { InvoicePane } from '../invoices/InvoicePane';
 import { BillDateFilter } from '../shared/BillDateFilter';
-import { BillRow } from './BillRow';
+import { BillRow } from '../shared/BillRow';
 
 /** Every bill, newest first and grouped by day. A tablet shows the invoice beside the list. */
 export const BillsScreen = ({ navigation }) => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RouteName } from '../../navigation/routeNames';
 import { Card, IconTile, ListRow, SectionHeading } from '../../widgets';
-import { BillRow } from '../billing/BillRow';
+import { BillRow } from '../shared/BillRow';
 
 /** The latest `bills`, with a link to all of them. */
 export const RecentBills = ({ bills, today }) => {

@@ -1,4 +1,5 @@
 import { RuleError } from '../domain/errors';
+import { assertIsOwner } from '../domain/roles';
 import { runWrite } from './changes';
 
 /**
@@ -33,9 +34,7 @@ export const previewCancellation = async (database, { billId }) => {
 /** Restores a bill's unreturned stock and clears its dues. Does nothing to a cancelled bill. */
 export const cancelBill = (context, { billId, reason }) =>
   runWrite(context, async write => {
-    if (context.user.role !== 'owner') {
-      throw new RuleError('billing:errors.ownerOnly');
-    }
+    assertIsOwner(context.user, 'billing:errors.ownerOnly');
     const { status, customerId, refundPaise, duesDeltaPaise, restockedBatches } =
       await previewCancellation(write.tx, { billId });
     if (status === 'cancelled') {

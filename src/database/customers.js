@@ -1,6 +1,7 @@
 import { RuleError } from '../domain/errors';
 import { createId } from '../domain/ids';
 import { normalizePhone } from '../domain/phone';
+import { hasOwnerRole } from '../domain/roles';
 import { runWrite } from './changes';
 import { getRow, pickChangedFields } from './rows';
 
@@ -99,7 +100,7 @@ const commitCustomerEdit = async (write, user, customer, fields) => {
   }
   const openingDeltaPaise =
     (edit.openingDuesPaise ?? customer.openingDuesPaise) - customer.openingDuesPaise;
-  if (openingDeltaPaise !== 0 && user.role !== 'owner') {
+  if (openingDeltaPaise !== 0 && !hasOwnerRole(user)) {
     throw new RuleError('customers:errors.openingDuesOwnerOnly');
   }
   await write.commit('customer.save', {

@@ -1,5 +1,6 @@
 import { RuleError } from '../domain/errors';
 import { createMedicineRow } from '../domain/medicines';
+import { assertIsOwner } from '../domain/roles';
 import { assertValidPackSize } from '../domain/stockRules';
 
 import { createBarcodeRow, listBarcodes } from './barcodes';
@@ -67,9 +68,7 @@ export const setMedicineArchived = (context, { medicineId, isArchived }) =>
 /** Applies `[{id, ...fields}]` in one transaction. Only the owner may. */
 export const updateMedicines = (context, rows) =>
   runWrite(context, async write => {
-    if (context.user.role !== 'owner') {
-      throw new RuleError('inventory:errors.ownerOnly');
-    }
+    assertIsOwner(context.user, 'inventory:errors.ownerOnly');
     for (let index = 0; index < rows.length; index += MAX_BULK_ROW_COUNT) {
       await write.commit(
         'medicine.bulk_update',

@@ -1,6 +1,7 @@
 import { RuleError } from '../domain/errors';
 import { createId } from '../domain/ids';
 import { MAX_AMOUNT_PAISE } from '../domain/money';
+import { assertIsOwner } from '../domain/roles';
 import { runWrite } from './changes';
 import { requireCustomer } from './customers';
 
@@ -55,9 +56,7 @@ export const recordPayment = (context, { customerId, amountPaise, mode, business
 /** Adds a payment back to the dues. Owner only. Does nothing to a reversed payment. */
 export const reversePayment = (context, { paymentId }) =>
   runWrite(context, async write => {
-    if (context.user.role !== 'owner') {
-      throw new RuleError('customers:errors.reversalOwnerOnly');
-    }
+    assertIsOwner(context.user, 'customers:errors.reversalOwnerOnly');
     const { customerId, amountPaise, reversedAt } = await getPayment(write.tx, { paymentId });
     if (reversedAt !== null) {
       return;

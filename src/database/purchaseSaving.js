@@ -1,6 +1,7 @@
 import { RuleError } from '../domain/errors';
 import { createMedicineRow } from '../domain/medicines';
 import { calculatePurchaseRates } from '../domain/purchaseTotals';
+import { hasOwnerRole } from '../domain/roles';
 import { normalizeSearchText } from '../domain/searchText';
 import { parsePack } from '../parsing/packs';
 import { calculateDraftTotals, findDraftErrors } from '../purchasing/draftReview';
@@ -124,7 +125,7 @@ export const savePurchase = (context, draft) =>
       await commitColumnMapping(write, draft.supplierId, draft.columnMapping);
     }
     // The server refuses orders from staff, who may finish a draft that the owner began.
-    if (draft.orderId && context.user.role === 'owner') {
+    if (draft.orderId && hasOwnerRole(context.user)) {
       await write.commit('order.save', {
         orders: [{ id: draft.orderId, status: 'received', purchaseId: draft.id }],
       });

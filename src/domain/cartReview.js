@@ -3,6 +3,7 @@ import { MAX_CART_LINES, findLineBatch, haveSameBatch, sumBatchQuantity } from '
 import { getGstinStateCode } from './gst';
 import { BASIS_POINTS_PER_WHOLE, MAX_AMOUNT_PAISE } from './money';
 import { MAX_QUANTITY } from './quantity';
+import { hasOwnerRole } from './roles';
 import { TENDER_MODES, settlePayment } from './tenders';
 
 /** GST rules require the buyer's name and address from this taxable value. */
@@ -21,7 +22,7 @@ const isIntegerInRange = (value, minimum, maximum) =>
 
 /** Returns the largest discount that `user` may give, in basis points. */
 export const getDiscountLimit = (store, user) =>
-  user.role === 'owner'
+  hasOwnerRole(user)
     ? BASIS_POINTS_PER_WHOLE
     : (store.staffDiscountLimitBasisPoints ?? BASIS_POINTS_PER_WHOLE);
 

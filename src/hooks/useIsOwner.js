@@ -1,3 +1,4 @@
+import { hasOwnerRole } from '../domain/roles';
 import { useStoreContext } from './useStoreContext';
 
-export const useIsOwner = () => useStoreContext().user.role === 'owner';
+export const useIsOwner = () => hasOwnerRole(useStoreContext().user);

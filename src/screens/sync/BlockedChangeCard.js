@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { hasOwnerRole } from '../../domain/roles';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useRequestSync } from '../../hooks/useRequestSync';
 import { useStoreContext } from '../../hooks/useStoreContext';
@@ -29,7 +30,7 @@ export const BlockedChangeCard = ({ change }) => {
   const isFailed = change.status === 'failed';
   const isPermanent = isPermanentChange(change);
   const correctionRoute = isFailed && getCorrectionRoute(change);
-  const canDiscard = !isPermanent && (user.role === 'owner' || user.id === change.authorId);
+  const canDiscard = !isPermanent && (hasOwnerRole(user) || user.id === change.authorId);
 
   const [retry] = useAsyncAction(() => retryChange(database, change.position));
   const [shareDetails] = useAsyncAction(() => {

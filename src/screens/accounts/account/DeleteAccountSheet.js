@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { postAccountDeletion } from '../../../api/accountApi';
-import { useRuntime } from '../../../hooks/useRuntime';
+import { hasOwnerRole } from '../../../domain/roles';
 import { useAsyncQuery } from '../../../hooks/useAsyncQuery';
+import { useRuntime } from '../../../hooks/useRuntime';
 import { useSessionActions } from '../../../hooks/useSessionActions';
 import { selectSession, storeFileRemoved } from '../../../slices/session';
 import { AppText, Banner } from '../../../widgets';
@@ -20,7 +21,7 @@ export const DeleteAccountSheet = ({ onClose }) => {
   const { user, stores, localStoreIds } = useSelector(selectSession);
   const countUnsentChanges = useUnsentChangeCounter();
   const { data: unsentCount } = useAsyncQuery(countUnsentChanges);
-  const ownedStoreNames = stores.filter(store => store.role === 'owner').map(store => store.name);
+  const ownedStoreNames = stores.filter(hasOwnerRole).map(store => store.name);
 
   const deleteAccount = async ({ password }) => {
     await postAccountDeletion(api, password);

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { deleteDevice, deleteInvite, deleteMember } from '../../../api/storeApi';
+import { hasOwnerRole } from '../../../domain/roles';
 import { useApi } from '../../../hooks/useApi';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useStoreContext } from '../../../hooks/useStoreContext';
@@ -43,7 +44,7 @@ const RemovalAction = ({ kind, id, name, icon, onRemoved }) => {
 
 export const MemberRow = ({ member, onRemoved }) => {
   const { t } = useTranslation('accounts');
-  const isOwner = member.role === 'owner';
+  const isOwner = hasOwnerRole(member);
   return (
     <ListRow
       leading={<IconTile icon="account-outline" tone={isOwner ? 'primary' : 'neutral'} />}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { hasOwnerRole } from '../../../domain/roles';
 import { RouteName } from '../../../navigation/routeNames';
 import { selectSession, storeSelected } from '../../../slices/session';
 import { Card, IconTile, ListRow } from '../../../widgets';
@@ -38,7 +39,7 @@ export const StoreList = ({ onPressRow }) => {
           />
         );
       })}
-      {stores.some(store => store.role === 'owner') && (
+      {stores.some(hasOwnerRole) && (
         <ListRow
           isAction
           title={t('stores.add')}

@@ -4,6 +4,7 @@ import { Calendar } from 'react-native-calendars';
 
 import { countAppointmentsByDate } from '../../../database/appointments';
 import { addDays, addMonths } from '../../../domain/dates';
+import { getMonthStart } from '../../../domain/reportPeriods';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
 import { formatMonthAndYear } from '../../../localization';
 import { colors, spacing } from '../../../theme';
@@ -13,8 +14,6 @@ import { CalendarDay } from './CalendarDay';
 const MONDAY = 1;
 const WEEKDAY_NUMBERS = [1, 2, 3, 4, 5, 6, 7];
 const CALENDAR_THEME = { calendarBackground: colors.card, weekVerticalMargin: 0 };
-
-const getMonthStart = date => `${date.slice(0, 7)}-01`;
 
 const WeekdayNames = () => {
   const { t } = useTranslation('customers');

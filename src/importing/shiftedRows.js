@@ -54,8 +54,10 @@ const listJoinedRows = (cells, columnIndexes, joinCount, firstIndex = 0) => {
 
 const countValues = record => Object.values(record).filter(Boolean).length;
 
-const isCoherent = ({ lowConfidenceFields, ratePaise, mrpPaise }) =>
-  lowConfidenceFields.length === 0 && !(mrpPaise > 0 && ratePaise > mrpPaise);
+const isCoherent = ({ lowConfidenceFields, ratePaise, mrpPaise, unit }) =>
+  lowConfidenceFields.length === 0 &&
+  !(mrpPaise > 0 && ratePaise > mrpPaise) &&
+  !/^\d+$/.test(unit ?? '');
 
 const hasSameFigures = (left, right) => FIGURE_FIELDS.every(field => left[field] === right[field]);
 

@@ -53,9 +53,6 @@ const HEADER_NAMES_BY_FIELD = {
   reorderLevel: 'reorderlevel minimumstockquantity minstock minqty',
 };
 
-// A stock file's selling price is the shop's own, not what the shop paid.
-const SELLING_RATE_NAMES = ['salerate', 'sellingrate', 'srate', 'price'];
-
 /** Every known header key, with its `field` and its `rank` within that field; 0 is the best. */
 export const HEADERS_BY_KEY = new Map(
   Object.entries(HEADER_NAMES_BY_FIELD).flatMap(([field, names]) =>
@@ -68,23 +65,3 @@ export const getHeaderKey = text =>
   String(text ?? '')
     .toLowerCase()
     .replace(/[^a-z0-9%+#]/g, '');
-
-/**
- * Maps the cells of a header row to `{field: columnIndex}`. Unknown headers are left out.
- *
- * @param {'purchase'|'stock'} [fileKind]
- */
-export const mapHeaderRow = (cells, fileKind = 'purchase') => {
-  const columnIndexes = {};
-  const ranks = {};
-  cells.forEach((cell, columnIndex) => {
-    const key = getHeaderKey(cell);
-    const header = HEADERS_BY_KEY.get(key);
-    const isExcluded = fileKind === 'stock' && SELLING_RATE_NAMES.includes(key);
-    if (header && !isExcluded && header.rank < (ranks[header.field] ?? Infinity)) {
-      ranks[header.field] = header.rank;
-      columnIndexes[header.field] = columnIndex;
-    }
-  });
-  return columnIndexes;
-};

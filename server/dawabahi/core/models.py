@@ -42,10 +42,13 @@ class SyncedRecord(Base):
 
 
 class Editable:
-    """Marks a table whose rows follow last write wins, and holds the winning edit's version."""
+    """Marks a table whose rows follow last write wins."""
 
+    # The version of the change that created the row.
     edited_at: Mapped[int] = mapped_column(server_default="0")
     edit_change_id: Mapped[UUID | None]
+    # For each column edited since then, `[edited_at, change_id]` of its winning edit.
+    field_versions: Mapped[JsonObject | None]
 
 
 class Authored:

@@ -9,11 +9,12 @@ from sqlalchemy import Table, select
 from dawabahi.core.models import JsonObject
 from dawabahi.stock.settlement import settle_counts
 from dawabahi.sync.change_types import SettleFunction
+from dawabahi.sync.edits import MergedRecord
 from dawabahi.sync.ledgers import LEDGERS_BY_TABLE
 from dawabahi.sync.models import AppliedChange
 from dawabahi.sync.references import EditVersion
 from dawabahi.sync.rows import EditRow, NewRow, RecordKey, Row, TransitionRow
-from dawabahi.sync.tables import SYNCED_TABLES, get_table_rules
+from dawabahi.sync.tables import INTERNAL_COLUMN_NAMES, SYNCED_TABLES, get_table_rules
 from dawabahi.sync.validation import ValidChange
 from dawabahi.sync.writer import StoreWriter, match_any
 
@@ -33,11 +34,6 @@ def _get_column_values(change: ValidChange, row: Row, table: Table) -> JsonObjec
     return values
 
 
-def _is_later_edit(change: ValidChange, stored_version: EditVersion) -> bool:
-    edited_at, change_id = stored_version
-    return change_id is None or (change.edited_at, change.id) > (edited_at, change_id)
-
-
 def _write_edits(
     writer: StoreWriter,
     table: Table,
@@ -45,23 +41,26 @@ def _write_edits(
     stored_versions: Mapping[RecordKey, EditVersion],
     inserted_ids: set[UUID],
 ) -> None:
-    """Merge the edits of each record in the order sent, since they come from one device."""
-    new_rows: dict[UUID, JsonObject] = {}
-    updates: dict[UUID, JsonObject] = {}
+    edited_ids = {row.id for _, row in edits}
+    stored_ids = {key for key in edited_ids if (table.name, key) in stored_versions}
+    stored_rows = writer.find_rows(table, stored_ids, "field_versions") if stored_ids else {}
+    # A losing edit still writes the sequence number, so its device gets the current row back.
+    stored_records = {key: MergedRecord({"id": key}) for key in edited_ids & inserted_ids} | {
+        key: MergedRecord({"id": key}, stored_versions[table.name, key], field_versions or {})
+        for key, (field_versions,) in stored_rows.items()
+    }
+    new_records: dict[UUID, MergedRecord] = {}
     for change, row in edits:
         values = _get_column_values(change, row, table)
-        stored_version = stored_versions.get((table.name, row.id))
-        if stored_version is None and row.id not in inserted_ids and row.id not in new_rows:
-            new_rows[row.id] = values
-            continue
-        # A losing edit still writes the sequence number, so its device gets the current row back.
-        merged_row = new_rows.get(row.id) or updates.setdefault(row.id, {"id": row.id})
-        if stored_version is None or _is_later_edit(change, stored_version):
-            merged_row.update(
-                (name, value) for name, value in values.items() if name not in row.creation_fields
+        if record := stored_records.get(row.id) or new_records.get(row.id):
+            fixed_names = {"id", *INTERNAL_COLUMN_NAMES, *row.creation_fields}
+            record.apply_edit(
+                change, {name: value for name, value in values.items() if name not in fixed_names}
             )
-    writer.insert_rows(table, new_rows.values())
-    writer.update_rows(table, updates.values())
+        else:
+            new_records[row.id] = MergedRecord(values)
+    writer.insert_rows(table, (record.values for record in new_records.values()))
+    writer.update_rows(table, (record.values for record in stored_records.values()))
 
 
 def _write_transitions(

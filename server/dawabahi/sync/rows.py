@@ -47,7 +47,7 @@ class AuthoredRow(NewRow):
 
 
 class EditRow(Row):
-    """Creates the record, or changes the fields that it sets if it is the latest edit."""
+    """Creates the record, or changes each field that it sets unless a later edit set it."""
 
     is_creatable: ClassVar[bool] = True
     # Fields that keep the value with which the record was created.

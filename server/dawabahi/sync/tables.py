@@ -9,7 +9,9 @@ from dawabahi.core.models import SyncedRecord
 from dawabahi.metadata import metadata
 
 # Columns that the server maintains. Devices neither send nor download them.
-INTERNAL_COLUMN_NAMES = frozenset({"store_id", "sequence", "edited_at", "edit_change_id"})
+INTERNAL_COLUMN_NAMES = frozenset(
+    {"store_id", "sequence", "edited_at", "edit_change_id", "field_versions"}
+)
 
 _SYNCED_TABLE_NAMES = {
     mapper.class_.__tablename__

@@ -83,3 +83,31 @@ def test_the_pack_size_of_a_batch_never_changes(owner):
     payload = {"batches": [{"id": batch["id"], "unitsPerPack": 15}]}
     apply_changes(owner, build_change(owner, "batch.update", payload))
     assert pull_row(owner, "batches", batch["id"])["unitsPerPack"] == 1
+
+
+def test_an_earlier_edit_keeps_the_fields_that_no_later_edit_set(owner, doctor_id):
+    apply_changes(owner, build_edit(owner, doctor_id, 3000, name="Later"))
+    apply_changes(owner, build_edit(owner, doctor_id, 2000, name="Earlier", clinic="Ruby Hall"))
+    doctor = pull_row(owner, "doctors", doctor_id)
+    assert (doctor["name"], doctor["clinic"]) == ("Later", "Ruby Hall")
+
+
+def test_the_later_edit_wins_although_its_batch_sends_it_first(owner, doctor_id):
+    apply_changes(
+        owner,
+        build_edit(owner, doctor_id, 3000, name="Later"),
+        build_edit(owner, doctor_id, 2000, name="Earlier"),
+    )
+    assert pull_row(owner, "doctors", doctor_id)["name"] == "Later"
+
+
+def test_an_edit_in_the_batch_that_creates_the_record_keeps_its_time(owner):
+    doctor_id = create_id()
+    apply_changes(
+        owner,
+        build_edit(owner, doctor_id, 1000, name="Dr Rao"),
+        build_edit(owner, doctor_id, 3000, name="Later"),
+    )
+    apply_changes(owner, build_edit(owner, doctor_id, 2000, name="Earlier", clinic="Ruby Hall"))
+    doctor = pull_row(owner, "doctors", doctor_id)
+    assert (doctor["name"], doctor["clinic"]) == ("Later", "Ruby Hall")

@@ -13,10 +13,12 @@ from dawabahi.core.schemas import (
     ShortText,
     StateCode,
 )
-from dawabahi.stores.models import Store
+from dawabahi.stores.models import PrefixClaim, Store
+from dawabahi.stores.prefix_claims import claim_invoice_prefixes
 from dawabahi.sync.change_types import ChangeType, Payload
 from dawabahi.sync.errors import ChangeError
 from dawabahi.sync.rows import UNSET, EditRow
+from dawabahi.sync.writer import StoreWriter
 
 InvoicePrefix = Annotated[str, StringConstraints(pattern=r"^[A-Z1-9][A-Z0-9]{0,3}$")]
 InvoiceFont = Literal["mukta", "bitter", "hind", "poppins", "zillaSlab", "plexMono"]
@@ -43,7 +45,7 @@ class StoreEdit(EditRow):
     staff_discount_limit_basis_points: BasisPoints | None = None
 
     def check_records(self, connection: Connection, store_id: UUID, author_id: UUID) -> None:
-        """Stores that share a GSTIN file one return, so their bill numbers must differ."""
+        """Refuse a prefix that another store has used under the same GSTIN."""
         if not self.model_fields_set & {"gstin", "invoice_prefix"}:
             return
         stored = connection.execute(
@@ -51,12 +53,12 @@ class StoreEdit(EditRow):
         ).one()
         prefix = self.invoice_prefix or stored.invoice_prefix
         is_taken = exists().where(
-            Store.store_id != store_id,
-            Store.gstin == (self.gstin or stored.gstin),
-            Store.invoice_prefix == prefix,
+            PrefixClaim.holder_id != store_id,
+            PrefixClaim.gstin == (self.gstin or stored.gstin),
+            PrefixClaim.invoice_prefix == prefix,
         )
         if connection.scalar(select(is_taken)):
-            detail = f"Another store with this GSTIN has invoicePrefix {prefix}"
+            detail = f"Another store with this GSTIN has used invoicePrefix {prefix}"
             raise ChangeError(422, "invoice_prefix_taken", detail)
 
 
@@ -64,4 +66,10 @@ class StoreUpdatePayload(Payload):
     stores: tuple[StoreEdit]
 
 
-STORE_CHANGE_TYPES = [ChangeType("store.update", StoreUpdatePayload, is_owner_only=True)]
+def settle_prefix(writer: StoreWriter, _source_ids: set[UUID]) -> None:
+    claim_invoice_prefixes(writer.connection, [writer.store_id])
+
+
+STORE_CHANGE_TYPES = [
+    ChangeType("store.update", StoreUpdatePayload, is_owner_only=True, settle=settle_prefix)
+]

@@ -6,15 +6,16 @@ from dawabahi.accounts.models import User
 from dawabahi.core.errors import ApiError
 from dawabahi.stores.invoice_prefix import choose_invoice_prefix
 from dawabahi.stores.members import add_member, find_user_store
-from dawabahi.stores.models import Store, StoreCounters
+from dawabahi.stores.models import PrefixClaim, Store, StoreCounters
+from dawabahi.stores.prefix_claims import claim_invoice_prefixes
 from dawabahi.stores.schemas import CreateStoreRequest, StoreSummary
 from dawabahi.stores.sequence import take_next_sequence
 
 
 def lock_invoice_prefixes(session: Session, gstin: str) -> set[str]:
-    """Return the prefixes in use under `gstin`. Other callers wait until this session commits."""
+    """Return the prefixes claimed under `gstin`. Other callers wait until this session commits."""
     session.execute(select(func.pg_advisory_xact_lock(func.hashtext(gstin))))
-    return set(session.scalars(select(Store.invoice_prefix).where(Store.gstin == gstin)))
+    return set(session.scalars(select(PrefixClaim.invoice_prefix).filter_by(gstin=gstin)))
 
 
 def create_store(session: Session, owner: User, request: CreateStoreRequest) -> StoreSummary:
@@ -34,6 +35,8 @@ def create_store(session: Session, owner: User, request: CreateStoreRequest) -> 
             invoice_prefix=choose_invoice_prefix(request.name, taken_prefixes),
         )
         session.add(store)
+        session.flush()
+        claim_invoice_prefixes(session.connection(), [request.id])
         add_member(session, request.id, owner, "owner")
 
     summary = find_user_store(session, owner.id, request.id)

@@ -13,7 +13,7 @@ class Store(Editable, SyncedRecord):
     __table_args__ = create_sync_constraints()
 
     name: Mapped[str]
-    gstin: Mapped[str] = mapped_column(index=True)
+    gstin: Mapped[str]
     drug_licence: Mapped[str]
     state_code: Mapped[str]
     address: Mapped[str]
@@ -27,6 +27,17 @@ class Store(Editable, SyncedRecord):
     footer_text: Mapped[str | None]
     expiry_alert_days: Mapped[int] = mapped_column(server_default="90")
     staff_discount_limit_basis_points: Mapped[int | None]
+
+
+class PrefixClaim(Base):
+    """A prefix that a store has used under a GSTIN. It is never released: its bills remain."""
+
+    __tablename__ = "prefix_claims"
+
+    gstin: Mapped[str] = mapped_column(primary_key=True)
+    invoice_prefix: Mapped[str] = mapped_column(primary_key=True)
+    # The id of the store.
+    holder_id: Mapped[UUID]
 
 
 class StoreCounters(Base):

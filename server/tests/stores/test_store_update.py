@@ -57,3 +57,50 @@ def test_stores_with_one_gstin_cannot_share_a_prefix(client):
     [result] = push_changes(second_owner, build_store_change(second_owner, invoicePrefix=prefix))
 
     assert result["code"] == "invoice_prefix_taken"
+
+
+def test_a_prefix_that_a_store_gave_up_stays_taken(client):
+    gstin = generate_gstin()
+    first_owner = create_owner(client, gstin=gstin, stateCode=gstin[:2])
+    second_owner = create_owner(client, gstin=gstin, stateCode=gstin[:2])
+    apply_changes(first_owner, build_store_change(first_owner, invoicePrefix="OLD"))
+    apply_changes(first_owner, build_store_change(first_owner, invoicePrefix="NEW"))
+
+    [result] = push_changes(second_owner, build_store_change(second_owner, invoicePrefix="OLD"))
+
+    assert result["code"] == "invoice_prefix_taken"
+
+
+def test_a_new_store_does_not_get_a_prefix_that_another_gave_up(client):
+    gstin = generate_gstin()
+    first_owner = create_owner(client, gstin=gstin, stateCode=gstin[:2])
+    previous_prefix = pull_store(first_owner)["invoicePrefix"]
+    apply_changes(first_owner, build_store_change(first_owner, invoicePrefix="NEW"))
+
+    second_owner = create_owner(client, gstin=gstin, stateCode=gstin[:2])
+
+    assert pull_store(second_owner)["invoicePrefix"] != previous_prefix
+
+
+def test_a_store_can_return_to_its_previous_prefix(owner):
+    previous_prefix = pull_store(owner)["invoicePrefix"]
+    apply_changes(owner, build_store_change(owner, invoicePrefix="NEW"))
+
+    apply_changes(owner, build_store_change(owner, invoicePrefix=previous_prefix))
+
+    assert pull_store(owner)["invoicePrefix"] == previous_prefix
+
+
+def test_two_edits_in_one_batch_cannot_combine_into_a_taken_prefix(client):
+    gstin = generate_gstin()
+    first_owner = create_owner(client, gstin=gstin, stateCode=gstin[:2])
+    apply_changes(first_owner, build_store_change(first_owner, invoicePrefix="ONE"))
+    second_owner = create_owner(client, name="Other Chemist")
+
+    results = push_changes(
+        second_owner,
+        build_store_change(second_owner, gstin=gstin, stateCode=gstin[:2]),
+        build_store_change(second_owner, invoicePrefix="ONE"),
+    )
+
+    assert [result["status"] for result in results] == ["applied", "refused"]

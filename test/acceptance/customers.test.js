@@ -7,15 +7,11 @@ import { addItemToBill, pressButton, saveOpenBill } from '../support/billingActi
 import { addCreditSale, addTestCustomer } from '../support/customerFixtures';
 import { findUnlabelledControls } from '../support/findUnlabelledControls';
 import { renderOwnerApp, renderStaffApp } from '../support/renderApp';
+import { fillField, pressTab } from '../support/screenActions';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { addTestStock } from '../support/stockFixtures';
 
 const server = setUpTestServer();
-
-const fillField = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-
-const pressTab = async name => userEvent.press(await screen.findByRole('tab', { name }));
 
 const openBuyers = app => app.navigate(RouteName.TABS, { screen: RouteName.CUSTOMERS });
 

@@ -1,18 +1,16 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getBill, listBills } from '../../src/database/bills';
 import { saveDoctor } from '../../src/database/doctors';
 import { RouteName } from '../../src/navigation/routeNames';
 import { addItemToBill, getSaveButton, pressButton, saveOpenBill } from '../support/billingActions';
 import { renderOwnerApp } from '../support/renderApp';
+import { fillField } from '../support/screenActions';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { addTestStock } from '../support/stockFixtures';
 
 const server = setUpTestServer();
 
 const DOCTOR = { name: 'Dr. Anil Rao', phone: '9000000201' };
-
-const fillField = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 const openDirectory = async arrange => {
   const app = await renderOwnerApp(server, { arrange });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { RouteName } from '../../src/navigation/routeNames';
 import { checkLineArithmetic } from '../../src/parsing/lineArithmetic';
@@ -8,14 +8,13 @@ import { pressButton } from '../support/billingActions';
 import { findUnlabelledControls } from '../support/findUnlabelledControls';
 import { addTestPurchase, addTestSupplier } from '../support/purchaseFixtures';
 import { renderOwnerApp, renderStaffApp } from '../support/renderApp';
+import { fillField } from '../support/screenActions';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { addTestStock, getBatchQuantity } from '../support/stockFixtures';
 
 const server = setUpTestServer();
 const name = 'Iodine';
 
-const fillField = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 const fillCell = (label, text) => fillField(`${label}, ${name}`, text);
 const listBatches = app => app.context.database.all('SELECT * FROM batches');
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createStore } from '../../dev/headless/accounts';
 import { arrangeStore } from '../../dev/headless/headlessDevice';
@@ -9,17 +9,13 @@ import { sellBatches } from '../support/billing';
 import { pressButton } from '../support/billingActions';
 import { findUnlabelledControls } from '../support/findUnlabelledControls';
 import { renderOwnerApp, renderSecondDevice, renderStaffApp } from '../support/renderApp';
+import { fillField, pressTab } from '../support/screenActions';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { addTestStock } from '../support/stockFixtures';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 const server = setUpTestServer();
-
-const fillField = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-
-const pressTab = async name => fireEvent.press(await screen.findByRole('tab', { name }));
 
 /** Sells `quantity` units at ₹112, each with a margin of ₹20. */
 const sellNewStock = async (context, quantity = 1, fields = {}) => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { STORE_LOGO } from '../../dev/demo/settings';
 import { getFileDataUri } from '../../src/database/files';
 import { getStoreProfile, updateStoreProfile } from '../../src/database/storeProfile';
@@ -6,13 +6,11 @@ import { i18n } from '../../src/localization';
 import { RouteName } from '../../src/navigation/routeNames';
 import { addItemToBill, pressButton } from '../support/billingActions';
 import { renderOwnerApp, renderStaffApp } from '../support/renderApp';
+import { fillField } from '../support/screenActions';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { addTestStock } from '../support/stockFixtures';
 
 const server = setUpTestServer();
-
-const fillField = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 const openAsOwner = async (routeName, options) => {
   const app = await renderOwnerApp(server, options);

@@ -1,8 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { renderWidget } from '../../test/support/renderWidget';
+import { pressButton, renderWidget } from '../../test/support/renderWidget';
 import { Button, Screen } from '../widgets';
 import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 
@@ -18,8 +18,6 @@ const DirtyFormScreen = ({ navigation }) => {
   };
   return <Screen title="Form" footer={<Button label="Save" onPress={save} />} />;
 };
-
-const pressButton = name => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 test.each([
   [['Back', 'Keep editing'], 'Form'],

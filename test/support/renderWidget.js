@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { ServicesContext } from '../../src/services';
 import { FeedbackProvider } from '../../src/widgets';
@@ -17,3 +17,6 @@ export const createWidgetWrapper = () => {
 
 /** Renders `element` without a store or a navigator. */
 export const renderWidget = element => render(element, { wrapper: createWidgetWrapper().wrapper });
+
+export const pressButton = name =>
+  act(async () => fireEvent.press(screen.getByRole('button', { name })));

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { TextInput } from 'react-native';
 
 import { findUnlabelledControls } from '../../../test/support/findUnlabelledControls';
-import { renderWidget } from '../../../test/support/renderWidget';
+import { pressButton, renderWidget } from '../../../test/support/renderWidget';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import {
   Button,
@@ -54,7 +54,6 @@ const renderForm = () => {
 
 const typeText = (label, text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-const pressButton = name => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 const getLastFocusedLabel = () =>
   TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label'];
 

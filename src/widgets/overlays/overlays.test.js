@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
-import { renderWidget } from '../../../test/support/renderWidget';
+import { pressButton, renderWidget } from '../../../test/support/renderWidget';
 import { BottomSheet, Button, Screen, useToast } from '..';
 
 const RemoveButton = ({ onUndo }) => {
@@ -9,10 +9,6 @@ const RemoveButton = ({ onUndo }) => {
   return <Button label="Remove" onPress={() => showToast('Removed', { onUndo })} />;
 };
 
-const pressButton = name =>
-  act(async () => {
-    fireEvent.press(screen.getByRole('button', { name }));
-  });
 const getSheet = () => screen.UNSAFE_getByType(Modal);
 const pressAndroidBack = () =>
   act(async () => {

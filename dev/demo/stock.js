@@ -50,7 +50,7 @@ const getExpiry = (today, monthCount) => {
 };
 
 /** Returns an EAN-13 in the range that GS1 reserves for use inside a company. */
-export const createDemoBarcode = index => {
+const createDemoBarcode = index => {
   const digits = `200${String(index + 1).padStart(9, '0')}`;
   const sum = [...digits].reduce(
     (total, digit, position) => total + digit * (position % 2 ? 3 : 1),

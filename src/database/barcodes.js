@@ -33,8 +33,3 @@ export const linkBarcode = (context, { medicineId, payload }) =>
       barcodes: [createBarcodeRow(context.storeId, medicineId, payload)],
     })
   );
-
-export const unlinkBarcode = (context, barcodeId) =>
-  runWrite(context, write =>
-    write.commit('barcode.save', { barcodes: [{ id: barcodeId, archivedAt: write.now }] })
-  );

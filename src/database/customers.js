@@ -75,7 +75,7 @@ const createOpeningEntries = (write, customerId, amountPaise) =>
     : [write.createDuesEntry({ customerId, amountPaise, kind: 'opening', sourceId: customerId })];
 
 /** Commits new customers and their opening dues as one change of `write`. Returns their ids. */
-export const commitNewCustomers = async (write, fieldsList, commitOptions) => {
+const commitNewCustomers = async (write, fieldsList, commitOptions) => {
   const customers = fieldsList.map(fields => ({ id: createId(), ...CUSTOMER_DEFAULTS, ...fields }));
   const duesEntries = customers.flatMap(({ id, openingDuesPaise }) =>
     createOpeningEntries(write, id, openingDuesPaise)

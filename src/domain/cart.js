@@ -104,7 +104,7 @@ export const createCartLine = (medicine, { batch, quantity }) => ({
 
 export const haveSameBatch = (left, right) => getBatchKey(left) === getBatchKey(right);
 
-export const findBatchByRow = (batches, batchId) =>
+const findBatchByRow = (batches, batchId) =>
   batches.find(batch => batch.rows.some(row => row.id === batchId));
 
 /** Returns the batch of `line`. It is found by its row if it was edited after the line was added. */

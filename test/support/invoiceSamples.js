@@ -10,7 +10,7 @@ import { renderInvoice } from '../../src/printing/templates';
 const FONT_DIRECTORY = path.join(__dirname, '../../assets/fonts');
 const CREATED_AT = Date.parse('2027-01-11T18:48:00+05:30');
 
-export const SAMPLE_LOGO_URI = `data:${STORE_LOGO.mimeType};base64,${STORE_LOGO.base64}`;
+const SAMPLE_LOGO_URI = `data:${STORE_LOGO.mimeType};base64,${STORE_LOGO.base64}`;
 
 export const SAMPLE_STORE = {
   name: 'Nirmal Medicals',
@@ -83,7 +83,7 @@ export const createLongBill = () =>
   });
 
 /** Embeds the font as data URLs, as on a phone. */
-export const loadSampleFontStyles = (font = 'mukta') =>
+const loadSampleFontStyles = (font = 'mukta') =>
   loadFontStyles(
     font,
     async fileName =>

@@ -1,7 +1,6 @@
 from functools import cache
-from typing import Annotated, Literal
+from typing import Literal
 
-from fastapi import Depends
 from pydantic import Field, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
@@ -52,6 +51,3 @@ class Settings(DatabaseSettings):
 @cache
 def get_settings() -> Settings:
     return Settings()
-
-
-AppSettings = Annotated[Settings, Depends(get_settings)]

@@ -9,11 +9,13 @@ import { buildUpiRequest } from '../../printing/upi';
 import { documentColors } from '../../theme/documentColors';
 import { AppText, Inline } from '../../widgets';
 
+const QR_CODE_SIZE = 148;
+
 /** The QR code that pays `amountPaise` to the store. Renders nothing without a UPI ID. */
-export const UpiQrCode = ({ amountPaise, note, size = 148 }) => {
+export const UpiQrCode = ({ amountPaise }) => {
   const { t } = useTranslation('invoices');
   const store = useStoreProfile();
-  const link = buildUpiRequest(store, amountPaise, note)?.link;
+  const link = buildUpiRequest(store, amountPaise)?.link;
   const qrCode = useMemo(() => link && createQrPath(link), [link]);
   if (!qrCode) {
     return null;
@@ -21,7 +23,11 @@ export const UpiQrCode = ({ amountPaise, note, size = 148 }) => {
   return (
     <Inline gap="md">
       <View accessible role="img" aria-label={t('upi.label', { amountPaise })}>
-        <Svg width={size} height={size} viewBox={`0 0 ${qrCode.size} ${qrCode.size}`}>
+        <Svg
+          width={QR_CODE_SIZE}
+          height={QR_CODE_SIZE}
+          viewBox={`0 0 ${qrCode.size} ${qrCode.size}`}
+        >
           <Rect width={qrCode.size} height={qrCode.size} fill={documentColors.paper} />
           <Path d={qrCode.pathData} fill={documentColors.black} />
         </Svg>

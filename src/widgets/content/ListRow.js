@@ -43,7 +43,6 @@ export const ListRow = ({
   color = isAction ? 'primary' : undefined,
   label,
   onPress,
-  onLongPress,
   style,
   children,
   ...props
@@ -76,7 +75,6 @@ export const ListRow = ({
           label={label ?? texts.join(', ')}
           aria-selected={isSelected}
           onPress={onPress}
-          onLongPress={onLongPress}
           style={styles.content}
           pressedStyle={styles.pressed}
           {...props}

@@ -12,7 +12,6 @@ import {
   getGstinWarning,
   validateEmail,
   validateGstin,
-  validateMobileNumber,
   validatePhone,
 } from './fieldRules';
 
@@ -75,13 +74,13 @@ export const FormTextField = ({ kind = 'name', ...props }) => {
 };
 
 /** An Indian phone number in any usual notation. The value has 10 digits. */
-export const FormPhoneField = ({ isMobileOnly, ...props }) => (
+export const FormPhoneField = props => (
   <FormTextField
     kind="plain"
     inputMode="tel"
     maxLength={20}
     parse={parsePhone}
-    rule={isMobileOnly ? validateMobileNumber : validatePhone}
+    rule={validatePhone}
     {...props}
   />
 );

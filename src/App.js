@@ -6,7 +6,7 @@ import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 
 import { RuntimeContext } from './hooks/useRuntime';
-import { RootNavigator } from './navigation/RootNavigator';
+import { NavigationRoot } from './navigation/NavigationRoot';
 import { createRuntime } from './runtime';
 import { AppEffects } from './screens/shell/AppEffects';
 import { CrashBoundary } from './screens/shell/CrashBoundary';
@@ -37,7 +37,7 @@ export const App = ({ services }) => {
                 <AppEffects />
                 <CrashBoundary>
                   <FeedbackProvider>
-                    <RootNavigator />
+                    <NavigationRoot />
                   </FeedbackProvider>
                 </CrashBoundary>
               </PersistGate>

@@ -2,7 +2,7 @@ import moment from 'moment';
 
 // Instants are epoch milliseconds. Dates are `YYYY-MM-DD` strings, which sort chronologically.
 
-const DATE_FORMAT = 'YYYY-MM-DD';
+const ISO_DATE_FORMAT = 'YYYY-MM-DD';
 
 // Asia/Kolkata has had no daylight saving time since 1945.
 const INDIA_UTC_OFFSET_MINUTES = 330;
@@ -13,16 +13,16 @@ export const toIndiaMoment = instant => moment.utc(instant).utcOffset(INDIA_UTC_
 
 /** Returns the calendar date of `instant` in Asia/Kolkata. */
 export const getBusinessDate = instant =>
-  new Date(instant + INDIA_UTC_OFFSET_MS).toISOString().slice(0, DATE_FORMAT.length);
+  new Date(instant + INDIA_UTC_OFFSET_MS).toISOString().slice(0, ISO_DATE_FORMAT.length);
 
 /** Returns the instant at which `date` begins in Asia/Kolkata. */
 export const getStartOfDate = date => moment.utc(date).valueOf() - INDIA_UTC_OFFSET_MS;
 
 export const addDays = (date, dayCount) =>
-  moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
+  moment.utc(date).add(dayCount, 'days').format(ISO_DATE_FORMAT);
 
 export const addMonths = (date, monthCount) =>
-  moment.utc(date).add(monthCount, 'months').format(DATE_FORMAT);
+  moment.utc(date).add(monthCount, 'months').format(ISO_DATE_FORMAT);
 
 export const countDaysBetween = (startDate, endDate) =>
   moment.utc(endDate).diff(moment.utc(startDate), 'days');
@@ -32,7 +32,7 @@ export const getMonthEnd = (year, month) =>
   moment
     .utc([year, month - 1])
     .endOf('month')
-    .format(DATE_FORMAT);
+    .format(ISO_DATE_FORMAT);
 
 /** A batch sells through its `expiry` date. A null `expiry` never expires. */
 export const isExpired = (expiry, today) => expiry !== null && expiry < today;

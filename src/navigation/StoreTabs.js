@@ -10,7 +10,7 @@ import { AppTabBar } from '../widgets';
 
 import { RouteName } from './routeNames';
 
-const TabNavigator = createBottomTabNavigator();
+const BottomTabs = createBottomTabNavigator();
 
 const renderTabBar = props => <AppTabBar {...props} />;
 
@@ -24,15 +24,15 @@ export const StoreTabs = () => {
     [RouteName.MENU, MenuScreen, t('tabs.menu'), 'menu'],
   ];
   return (
-    <TabNavigator.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+    <BottomTabs.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       {tabs.map(([name, component, title, iconName]) => (
-        <TabNavigator.Screen
+        <BottomTabs.Screen
           key={name}
           name={name}
           component={component}
           options={{ title, iconName }}
         />
       ))}
-    </TabNavigator.Navigator>
+    </BottomTabs.Navigator>
   );
 };

@@ -3,7 +3,7 @@ import { formatCalendarDate, formatExpiry, formatQuantity, joinDetails } from '.
 // Like an invoice, the register is in English whatever the app's language.
 const ENGLISH = { language: 'en' };
 
-const COLUMNS = [
+const REGISTER_COLUMNS = [
   { key: 'serial', label: 'No.', isNumeric: true },
   { key: 'bill', label: 'Date and bill' },
   { key: 'prescriber', label: 'Prescriber and address' },
@@ -43,7 +43,7 @@ export const buildH1Register = (entries, { startDate, endDate, fileName, isIncom
   ),
   fileName,
   isLandscape: true,
-  columns: COLUMNS,
+  columns: REGISTER_COLUMNS,
   rows: entries.map(buildRow),
   note:
     entries.length > 0

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-const initialState = {
+const SIGNED_OUT_STATE = {
   /** @type {{id: string, name: string, phone: string|null, email: string|null}|null} */
   user: null,
   /** @type {Array<{id: string, name: string, role: 'owner'|'staff'}>} */
@@ -32,7 +32,7 @@ const loadAccount = (state, { user, stores }) => {
 
 const sessionSlice = createSlice({
   name: 'session',
-  initialState,
+  initialState: SIGNED_OUT_STATE,
   reducers: {
     signedIn: (state, { payload }) => {
       loadAccount(state, payload);

@@ -7,13 +7,18 @@ import { createId } from '../../src/domain/ids';
 import { setUpFakeServer } from './setUpFakeServer';
 
 const server = setUpFakeServer();
-const ajv = new Ajv({ strict: false, validateFormats: false }).addSchema(openApi, 'api');
+const schemaValidator = new Ajv({ strict: false, validateFormats: false }).addSchema(
+  openApi,
+  'api'
+);
 
 const CREDENTIALS = { name: 'Nirmal Shah', login: 'owner@example.com', password: 'test-password' };
 
 const listSchemaErrors = (method, path, status, body) => {
   const { schema } = openApi.paths[path][method].responses[status].content['application/json'];
-  return ajv.validate({ $ref: `api${schema.$ref}` }, body) ? [] : ajv.errors;
+  return schemaValidator.validate({ $ref: `api${schema.$ref}` }, body)
+    ? []
+    : schemaValidator.errors;
 };
 
 const listOperations = ({ paths }) =>

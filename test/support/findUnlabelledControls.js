@@ -10,8 +10,8 @@ const isPressable = ({ props }) => Boolean(props.onClick ?? props.onPress);
 
 const isInput = ({ type }) => type === 'TextInput' || type === 'RCTSwitch';
 
-const getText = element =>
-  typeof element === 'string' ? element : element.children.map(getText).join('');
+const getTextContent = element =>
+  typeof element === 'string' ? element : element.children.map(getTextContent).join('');
 
 /**
  * Returns a description of each pressable under `root` that lacks a role or a label, and of each
@@ -25,4 +25,4 @@ export const findUnlabelledControls = root =>
         ? !hasLabel(element)
         : isPressable(element) && !(hasRole(element) && hasLabel(element))
     )
-    .map(element => `${element.type}: ${element.props.placeholder ?? getText(element)}`);
+    .map(element => `${element.type}: ${element.props.placeholder ?? getTextContent(element)}`);

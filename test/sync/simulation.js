@@ -82,7 +82,7 @@ const reinstall = async (simulation, device) => {
   }
 };
 
-const STEPS = [
+const SIMULATION_STEPS = [
   { weight: 700, run: runOperation },
   { weight: 200, run: synchronize },
   { weight: 10, run: runWithDiskError(runOperation) },
@@ -105,7 +105,7 @@ const enableNetworkFaults = (simulation, device) =>
 const runSteps = async (simulation, stepCount) => {
   const { random, devices } = simulation;
   for (let index = 0; index < stepCount; index += 1) {
-    await pickWeighted(random, STEPS).run(simulation, random.pickItem(devices));
+    await pickWeighted(random, SIMULATION_STEPS).run(simulation, random.pickItem(devices));
   }
 };
 

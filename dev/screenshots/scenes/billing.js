@@ -5,7 +5,7 @@ import { addTestStock } from '../../../test/support/stockFixtures';
 
 const SEARCH_LABEL = 'Name, batch or maker';
 
-const addItem = async ({ fill, press, waitForText }, name) => {
+const addItemToCart = async ({ fill, press, waitForText }, name) => {
   await fill(SEARCH_LABEL, name);
   await waitForText(`Add “${name}” to stock`);
   await press(new RegExp(`^${name}`));
@@ -14,9 +14,9 @@ const addItem = async ({ fill, press, waitForText }, name) => {
 const fillCart = async device => {
   const { press } = device;
   await press('New Bill');
-  await addItem(device, 'Paracetamol 650 Tablet');
-  await addItem(device, 'Pantoprazole 40 Tablet');
-  await addItem(device, 'Cough Syrup 100 ml');
+  await addItemToCart(device, 'Paracetamol 650 Tablet');
+  await addItemToCart(device, 'Pantoprazole 40 Tablet');
+  await addItemToCart(device, 'Cough Syrup 100 ml');
   await press('Quantity of Pantoprazole 40 Tablet');
   await press('6 tabs');
   await press('Discount on Pantoprazole 40 Tablet');
@@ -52,7 +52,7 @@ export const scenes = [
       await press('New Bill');
       await waitForText('Often sold');
       await capture('frequent');
-      await addItem(device, 'Cough Syrup 100 ml');
+      await addItemToCart(device, 'Cough Syrup 100 ml');
       await fill(SEARCH_LABEL, 'parac 65');
       await waitForText('Out of stock');
       await capture('results');
@@ -92,12 +92,12 @@ export const scenes = [
     async run(device) {
       await fillCart(device);
       for (const name of ['Aspirin 75 Tablet', 'Bandage 10 cm', 'Calcium D3 Tablet']) {
-        await addItem(device, name);
+        await addItemToCart(device, name);
       }
       await device.press('Discount on Calcium D3 Tablet');
       await device.capture('line-discount');
       await device.press('Close');
-      await addItem(device, 'Cetirizine 10 Tablet');
+      await addItemToCart(device, 'Cetirizine 10 Tablet');
     },
   },
   {
@@ -129,7 +129,7 @@ export const scenes = [
       const { press, waitForText, capture } = device;
       await fillCart(device);
       await press('Hold');
-      await addItem(device, 'Cefixime 200 Tablet');
+      await addItemToCart(device, 'Cefixime 200 Tablet');
       await waitForText('Schedule H1');
       await capture('prescription-needed');
       await press('Held (1)');

@@ -5,7 +5,7 @@ import { generateSalesHistory } from '../../../test/support/salesHistory';
 import { addTestStock } from '../../../test/support/stockFixtures';
 import { createRandom } from '../../demo/random';
 
-const TABS = { items: 'By item', bills: 'By bill', growth: 'Growth', stock: 'Stock' };
+const REPORT_TAB_NAMES = { items: 'By item', bills: 'By bill', growth: 'Growth', stock: 'Stock' };
 
 const createScene = (name, start, routeName, run, options) => ({
   name,
@@ -20,11 +20,13 @@ const createScene = (name, start, routeName, run, options) => ({
 const waitForChart = ({ page }) => page.locator('svg path').last().waitFor();
 
 const scrollToTabs = ({ page }) =>
-  page.getByRole('tab', { name: TABS.items }).evaluate(element => element.scrollIntoView());
+  page
+    .getByRole('tab', { name: REPORT_TAB_NAMES.items })
+    .evaluate(element => element.scrollIntoView());
 
 /** Captures each tab, then returns to the top for the scene's own picture. */
 const captureTabs = async device => {
-  for (const [name, label] of Object.entries(TABS)) {
+  for (const [name, label] of Object.entries(REPORT_TAB_NAMES)) {
     await device.page.getByRole('tab', { name: label }).click();
     await device.page
       .getByRole('progressbar', { name: 'Loading' })
@@ -33,7 +35,7 @@ const captureTabs = async device => {
     await scrollToTabs(device);
     await device.capture(name);
   }
-  await device.page.getByRole('tab', { name: TABS.items }).click();
+  await device.page.getByRole('tab', { name: REPORT_TAB_NAMES.items }).click();
   await device.page.getByText('Margin', { exact: true }).scrollIntoViewIfNeeded();
   await device.page.getByText('Sales', { exact: true }).scrollIntoViewIfNeeded();
 };

@@ -3,13 +3,13 @@ import { createTestContext } from '../../../../test/support/testContext';
 
 import { listMorningAlerts } from './morningAlerts';
 
-const store = { name: 'Nirmal Medicals', expiryAlertDays: 90 };
+const STORE_PROFILE = { name: 'Nirmal Medicals', expiryAlertDays: 90 };
 const parseIndiaTime = text => Date.parse(`${text}+05:30`);
 
 const listAlerts = async (stockFields, time) => {
   const context = await createTestContext();
   await addTestStock(context, stockFields);
-  return listMorningAlerts(context.database, { store, now: parseIndiaTime(time) });
+  return listMorningAlerts(context.database, { store: STORE_PROFILE, now: parseIndiaTime(time) });
 };
 
 test.each([

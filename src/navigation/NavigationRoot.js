@@ -8,7 +8,7 @@ import { AppStack } from './AppStack';
 import { StoreStack } from './StoreStack';
 
 /** Chooses the stack by the session: signed out, without a store, or inside a store. */
-export const RootNavigator = () => {
+export const NavigationRoot = () => {
   const user = useSelector(selectUser);
   const store = useSelector(selectActiveStore);
 

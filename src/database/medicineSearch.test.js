@@ -18,9 +18,10 @@ beforeEach(async () => {
   context = await createTestContext();
 });
 
-const search = (query, options) => searchMedicines(context.database, { query, today, ...options });
+const runSearch = (query, options) =>
+  searchMedicines(context.database, { query, today, ...options });
 const searchNames = async (query, options) =>
-  (await search(query, options)).map(({ name }) => name);
+  (await runSearch(query, options)).map(({ name }) => name);
 
 const addMedicines = async names => {
   for (const name of names) {
@@ -85,7 +86,7 @@ describe('matching', () => {
 
     await fc.assert(
       fc.asyncProperty(query, async parts => {
-        expect(await search(parts.join(''))).toBeInstanceOf(Array);
+        expect(await runSearch(parts.join(''))).toBeInstanceOf(Array);
       }),
       { seed: 15, numRuns: 150 }
     );
@@ -105,13 +106,13 @@ test.each([
 test('finds a medicine by the beginning of a batch number', async () => {
   await addTestStock(context, { batchNo: 'PC-2417' });
 
-  expect(await search('pc-24')).toMatchObject([{ matchedBy: 'batch' }]);
+  expect(await runSearch('pc-24')).toMatchObject([{ matchedBy: 'batch' }]);
 });
 
 test('finds a medicine by manufacturer', async () => {
   await addTestStock(context, { manufacturer: 'Arka Labs' });
 
-  expect(await search('arka')).toMatchObject([{ matchedBy: 'details' }]);
+  expect(await runSearch('arka')).toMatchObject([{ matchedBy: 'details' }]);
 });
 
 test('matches composition only on request', async () => {
@@ -126,7 +127,7 @@ test('returns the stock, price, expiry and rack of the batch to sell next', asyn
   await addTestStock(context, { medicineId, expiry: '2028-02-29', mrpPaise: 3360, quantity: 4 });
   await addTestStock(context, { medicineId, expiry: '2026-12-31', quantity: 7 });
 
-  expect(await search('para')).toMatchObject([
+  expect(await runSearch('para')).toMatchObject([
     { rack: 'C-4', quantity: 14, expiredQuantity: 7, expiry: '2028-02-29', mrpPaise: 3360 },
   ]);
 });

@@ -11,10 +11,11 @@ export const useFontStyles = font => {
 
   useEffect(() => {
     let isCurrent = true;
-    const settle = result => isCurrent && setState({ error: null, isLoading: false, ...result });
+    const applyResult = result =>
+      isCurrent && setState({ error: null, isLoading: false, ...result });
     loadFontStyles(font, fonts.getFontUrl).then(
-      data => settle({ data }),
-      error => settle({ error })
+      data => applyResult({ data }),
+      error => applyResult({ error })
     );
     return () => {
       isCurrent = false;

@@ -28,8 +28,8 @@ let lastConversion = Promise.resolve();
 
 export const pdf = {
   createPdf(document) {
-    const convert = () => convertDocument(document);
-    lastConversion = lastConversion.then(convert, convert);
+    const runConversion = () => convertDocument(document);
+    lastConversion = lastConversion.then(runConversion, runConversion);
     return lastConversion;
   },
 };

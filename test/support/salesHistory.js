@@ -41,7 +41,7 @@ export const generateSalesHistory = async (
   await addTestStock(context, { name: 'Vitamin E Capsule', purchaseRatePaise: 7000, quantity: 40 });
 
   const activeBills = [];
-  const sell = async () => {
+  const createRandomBill = async () => {
     const items = [...new Set([random.pickItem(batches), random.pickItem(batches)])].map(batch => ({
       batchId: batch.batchId,
       quantity: random.getInteger(1, batch.maxQuantity),
@@ -56,7 +56,7 @@ export const generateSalesHistory = async (
     const items = [{ position: 0, quantity, isRestocked: random.hasChance(0.7) }];
     return saveSaleReturn(context, { billId: bill.billId, items });
   };
-  const cancel = bill => {
+  const cancelActiveBill = bill => {
     activeBills.splice(activeBills.indexOf(bill), 1);
     return cancelBill(context, { billId: bill.billId, reason: 'Wrong item' });
   };
@@ -69,9 +69,9 @@ export const generateSalesHistory = async (
       if (bill?.returnableQuantity > 0 && random.hasChance(0.12)) {
         await returnUnits(bill);
       } else if (bill && random.hasChance(0.06)) {
-        await cancel(bill);
+        await cancelActiveBill(bill);
       } else {
-        await sell();
+        await createRandomBill();
       }
     }
   }

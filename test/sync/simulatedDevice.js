@@ -48,7 +48,7 @@ export const createSimulatedDevice = async (apiUrl, initialAccount, options = {}
   let storeFiles;
   let syncClient;
 
-  const launch = async () => {
+  const launchApp = async () => {
     device.tokenStore = createTokenStore(services.keychain);
     const { api } = createApiClient({
       apiUrl,
@@ -73,7 +73,7 @@ export const createSimulatedDevice = async (apiUrl, initialAccount, options = {}
   device.synchronize = options => syncClient.synchronize(options);
   device.restart = async () => {
     await device.close();
-    await launch();
+    await launchApp();
   };
   device.signIn = async account => {
     await createTokenStore(services.keychain).saveTokens(await signIn(apiUrl, account));

@@ -50,7 +50,7 @@ export const runOperation = async ({ random }, { context, database }) => {
   }
 };
 
-const synchronize = async ({ random }, device) => {
+const synchronizeDevice = async ({ random }, device) => {
   const isLostConnection = error => isAxiosError(error) && !(error.response?.status > 401);
   const shouldYield = () => random.hasChance(0.2);
   await ignoreErrors(device.synchronize({ shouldYield }), isLostConnection);
@@ -74,7 +74,7 @@ const invalidateAccessToken = async (_simulation, { tokenStore }) =>
   tokenStore.saveTokens({ ...(await tokenStore.getTokens()), accessToken: 'expired' });
 
 /** A reinstall erases the queue, so it needs an empty one, and no backup that will be restored. */
-const reinstall = async (simulation, device) => {
+const reinstallApp = async (simulation, device) => {
   const { unsentCount } = await countUnacknowledgedChanges(device.database);
   if (unsentCount === 0 && simulation.canReinstall) {
     simulation.erasedChanges.push(...(await listQueuedChanges(device)));
@@ -84,14 +84,14 @@ const reinstall = async (simulation, device) => {
 
 const SIMULATION_STEPS = [
   { weight: 700, run: runOperation },
-  { weight: 200, run: synchronize },
+  { weight: 200, run: synchronizeDevice },
   { weight: 10, run: runWithDiskError(runOperation) },
-  { weight: 10, run: runWithDiskError(synchronize) },
+  { weight: 10, run: runWithDiskError(synchronizeDevice) },
   { weight: 10, run: setWrongClock },
   { weight: 15, run: invalidateAccessToken },
   { weight: 15, run: (_simulation, device) => device.restart() },
   { weight: 4, run: ({ random, accounts }, device) => device.signIn(random.pickItem(accounts)) },
-  { weight: 8, run: reinstall },
+  { weight: 8, run: reinstallApp },
 ];
 
 const enableNetworkFaults = (simulation, device) =>

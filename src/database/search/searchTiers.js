@@ -19,7 +19,7 @@ const TRIGRAM_LENGTH = 3;
 const SHORT_SUFFIX_PATTERN = /^[a-z]{1,3}$/;
 
 /** Returns `text` as an FTS5 string, in which no character is syntax. */
-const quote = text => `"${text.replace(/"/g, '""')}"`;
+const quoteTerm = text => `"${text.replace(/"/g, '""')}"`;
 
 const matchIndex = indexName => `
   ${indexName} CROSS JOIN stockSummaries AS summary ON searchId = ${indexName}.rowid
@@ -27,7 +27,7 @@ const matchIndex = indexName => `
 
 /** Returns, for each typed word, the FTS5 terms that match it as the beginning of a word. */
 const listPrefixTerms = ({ words, completions }) =>
-  words.map((word, index) => completions[index]?.map(quote) ?? [`${quote(word)}*`]);
+  words.map((word, index) => completions[index]?.map(quoteTerm) ?? [`${quoteTerm(word)}*`]);
 
 /** Requires one term of each list in `columns`. Returns false if a list is empty. */
 const createWordTier = (fields, columns, termLists) =>
@@ -65,7 +65,7 @@ const createInfixTier = words => {
       source: matchIndex('searchTrigrams') + ' AND instr(searchName, ?)'.repeat(words.length),
       // A number matches only from its first digit: 50 is not a part of 250.
       parameters: [
-        `${quote(longWord.slice(0, TRIGRAM_LENGTH))} AND ${quote(longWord.slice(-TRIGRAM_LENGTH))}`,
+        `${quoteTerm(longWord.slice(0, TRIGRAM_LENGTH))} AND ${quoteTerm(longWord.slice(-TRIGRAM_LENGTH))}`,
         ...words.map(word => (/^\d/.test(word) ? ` ${word}` : word)),
       ],
     }
@@ -96,10 +96,10 @@ export const listLiteralTiers = search => {
  */
 export const listTypoTiers = (search, corrections) => {
   const wholeWordTerms = listPrefixTerms(search).map((terms, index) =>
-    terms.concat(corrections[index].wholeWords.map(quote))
+    terms.concat(corrections[index].wholeWords.map(quoteTerm))
   );
   const allTerms = wholeWordTerms.map((terms, index) =>
-    terms.concat(corrections[index].longerWords.map(quote))
+    terms.concat(corrections[index].longerWords.map(quoteTerm))
   );
   const termsWithoutSuffixes = allTerms.filter(
     (_, index) => index === 0 || !SHORT_SUFFIX_PATTERN.test(search.words[index])

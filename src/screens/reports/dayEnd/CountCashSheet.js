@@ -27,7 +27,7 @@ export const CountCashSheet = ({ userDay, onClose }) => {
     Number.isInteger(countedCashPaise) &&
     describeCashDifference({ countedCashPaise, expectedCashPaise }, t);
 
-  const save = async values => {
+  const saveCount = async values => {
     await saveDayClosing(context, {
       ...values,
       openingCashPaise: values.openingCashPaise ?? 0,
@@ -41,7 +41,7 @@ export const CountCashSheet = ({ userDay, onClose }) => {
       title={t('dayEnd.count')}
       form={form}
       submitLabel={t('dayEnd.close')}
-      onSubmit={save}
+      onSubmit={saveCount}
       onClose={onClose}
     >
       <FieldRow>

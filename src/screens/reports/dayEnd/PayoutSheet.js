@@ -12,7 +12,7 @@ export const PayoutSheet = ({ onClose }) => {
   const context = useStoreContext();
   const form = useForm({ defaultValues: { amountPaise: null, note: null } });
 
-  const save = async values => {
+  const savePayout = async values => {
     await createCashPayout(context, values);
     onClose();
   };
@@ -22,7 +22,7 @@ export const PayoutSheet = ({ onClose }) => {
       title={t('payout.title')}
       form={form}
       submitLabel={t('payout.save')}
-      onSubmit={save}
+      onSubmit={savePayout}
       onClose={onClose}
     >
       <FormMoneyField

@@ -1,6 +1,6 @@
 import { hasValidCheckCharacter, matchesGstinPattern } from '../../domain/gst';
 import { BASIS_POINTS_PER_WHOLE, MAX_AMOUNT_PAISE } from '../../domain/money';
-import { isMobileNumber, normalizePhone } from '../../domain/phone';
+import { normalizePhone } from '../../domain/phone';
 import { MAX_QUANTITY } from '../../domain/quantity';
 import { formatCount, formatMoneyShort, formatPercent, i18n } from '../../localization';
 
@@ -38,9 +38,6 @@ export const validateEmail = email =>
 
 export const validatePhone = phone =>
   normalizePhone(phone) ? undefined : i18n.t('common:validation.phone');
-
-export const validateMobileNumber = phone =>
-  isMobileNumber(normalizePhone(phone) ?? '') ? undefined : i18n.t('common:validation.mobile');
 
 export const validateExpiry = expiry =>
   Number.isNaN(expiry) ? i18n.t('common:validation.expiry') : undefined;

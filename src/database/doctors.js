@@ -14,7 +14,7 @@ const EMPTY_DOCTOR = {
 const SORT_NAME = `CASE WHEN name LIKE 'dr.%' OR name LIKE 'dr %' THEN ltrim(substr(name, 4)) ELSE name END`;
 const SEARCH_TEXT = `lower(name || ' ' || coalesce(specialty, '') || ' ' || coalesce(clinic, '') || ' ' || coalesce(phone, ''))`;
 
-export const getDoctor = async (database, doctorId) =>
+export const getDoctor = async (database, { doctorId }) =>
   (await database.get('SELECT * FROM doctors WHERE id = ?', [doctorId])) ?? null;
 
 /** Returns the doctors whose name, specialty, clinic or phone contain each word of `query`. */
@@ -42,7 +42,7 @@ export const saveDoctor = (context, { id, ...fields }) =>
     }
     const doctor = id ? { id, ...fields } : { id: createId(), ...EMPTY_DOCTOR, ...fields };
     await write.commit('doctor.save', { doctors: [doctor] });
-    return getDoctor(write.tx, doctor.id);
+    return getDoctor(write.tx, { doctorId: doctor.id });
   });
 
 export const setDoctorArchived = (context, { doctorId, isArchived }) =>

@@ -37,7 +37,10 @@ test('a percent sign is not a wildcard', async () => {
 test('an edit keeps the other fields', async () => {
   await saveDoctor(context, { id: meera.id, clinic: null });
 
-  expect(await getDoctor(context.database, meera.id)).toEqual({ ...meera, clinic: null });
+  expect(await getDoctor(context.database, { doctorId: meera.id })).toEqual({
+    ...meera,
+    clinic: null,
+  });
 });
 
 test('refuses a blank name', async () => {

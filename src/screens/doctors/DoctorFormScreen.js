@@ -74,7 +74,7 @@ const DoctorForm = ({ doctor, navigation }) => {
 
 const ExistingDoctorForm = ({ doctorId, navigation }) => {
   const { t } = useTranslation('doctors');
-  const query = useLiveQuery(database => getDoctor(database, doctorId), [doctorId]);
+  const query = useLiveQuery(database => getDoctor(database, { doctorId }), [doctorId]);
   return query.data ? (
     <DoctorForm doctor={query.data} navigation={navigation} />
   ) : (

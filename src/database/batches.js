@@ -35,7 +35,7 @@ export const listEmptiedBatches = async (database, { medicine, today }) => {
 };
 
 /** Returns the `batches` row of a medicine that was received last, or null. */
-export const getLatestBatchRow = (database, medicineId) =>
+export const getLatestBatchRow = (database, { medicineId }) =>
   database.get(
     'SELECT * FROM batches WHERE medicineId = ? ORDER BY createdAt DESC, id DESC LIMIT 1',
     [medicineId]

@@ -43,7 +43,7 @@ export const useStockForm = ({ medicineId, name, barcode, scannedPack }) => {
     if (row === null) {
       return null;
     }
-    const latestBatch = await getLatestBatchRow(database, id);
+    const latestBatch = await getLatestBatchRow(database, { medicineId: id });
     const enteredPrices = getEnteredPrices();
     const latestPrices = Object.fromEntries(
       Object.keys(enteredPrices)

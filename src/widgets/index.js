@@ -7,6 +7,7 @@ export { ListRow } from './content/ListRow';
 export { ProgressMeter } from './content/ProgressMeter';
 export { SectionHeading } from './content/SectionHeading';
 export { StatTile } from './content/StatTile';
+export { SummaryPanel } from './content/SummaryPanel';
 export { Tag } from './content/Tag';
 export { ValueRow } from './content/ValueRow';
 
@@ -39,6 +40,7 @@ export { TextField } from './inputs/TextField';
 export { AppTabBar } from './layout/AppTabBar';
 export { DividerLine } from './layout/DividerLine';
 export { FieldRow } from './layout/FieldRow';
+export { HeaderTitle } from './layout/HeaderTitle';
 export { Inline } from './layout/Inline';
 export { SyncIndicatorContext } from './layout/layoutContexts';
 export { Screen } from './layout/Screen';
@@ -53,6 +55,7 @@ export { FeedbackProvider } from './overlays/FeedbackProvider';
 export { OptionSheet } from './overlays/OptionSheet';
 export { PickerSheet } from './overlays/PickerSheet';
 export { useConfirmDiscard } from './overlays/useConfirmDiscard';
+export { useIsSheetOpen } from './overlays/useIsSheetOpen';
 
 export { EmptyState } from './states/EmptyState';
 export { LoadingState } from './states/LoadingState';

@@ -6,7 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useStoreProfile } from '../../hooks/useStoreProfile';
 import { selectStores, storeRenamed } from '../../slices/session';
 import { sizes, spacing } from '../../theme';
-import { AppIcon, AppText, BottomSheet, Touchable } from '../../widgets';
+import { AppIcon, BottomSheet, HeaderTitle, Touchable } from '../../widgets';
 
 import { StoreList } from './stores/StoreList';
 
@@ -23,11 +23,7 @@ export const StoreSwitcher = () => {
     dispatch(storeRenamed({ id, name }));
   }, [dispatch, id, name]);
 
-  const title = (
-    <AppText variant="title" role="heading" numberOfLines={1} style={styles.title}>
-      {name}
-    </AppText>
-  );
+  const title = <HeaderTitle title={name} style={styles.title} />;
   if (stores.length < 2) {
     return title;
   }

@@ -19,6 +19,8 @@ import {
   QueryList,
   Screen,
   SearchField,
+  Stack,
+  SummaryPanel,
   TwoPane,
 } from '../../widgets';
 import { HistoryBanner } from '../reports/HistoryBanner';
@@ -75,20 +77,18 @@ export const SuppliersScreen = ({ navigation }) => {
     </>
   );
   const overview = isOwner && summary && !isEmpty && searchText === '' && (
-    <Card isFlush style={styles.overview}>
-      <ListRow
-        icon="wallet-outline"
-        title={t('totalPayable')}
-        value={formatMoneyShort(summary.payablePaise)}
-      />
-      <ListRow
-        hasChevron
-        icon="package-variant"
-        title={t('returns.title')}
-        subtitle={t('returns.summary')}
-        onPress={() => navigation.navigate(RouteName.EXPIRY_RETURNS)}
-      />
-    </Card>
+    <Stack style={styles.overview}>
+      <SummaryPanel label={t('totalPayable')} value={formatMoneyShort(summary.payablePaise)} />
+      <Card isFlush>
+        <ListRow
+          hasChevron
+          icon="package-variant"
+          title={t('returns.title')}
+          subtitle={t('returns.summary')}
+          onPress={() => navigation.navigate(RouteName.EXPIRY_RETURNS)}
+        />
+      </Card>
+    </Stack>
   );
 
   return (

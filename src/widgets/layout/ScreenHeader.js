@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../theme';
 import { AppText } from '../content/AppText';
 import { IconAction } from '../controls/IconAction';
+import { HeaderTitle } from './HeaderTitle';
 import { SyncIndicator } from './SyncIndicator';
 
 /** The white top of a `Screen`: back arrow, title, sync status and actions, then `toolbar`. */
@@ -30,11 +31,7 @@ export const ScreenHeader = ({
           />
         ) : null}
         <View style={styles.titles}>
-          {titleContent ?? (
-            <AppText variant="title" role="heading" numberOfLines={1}>
-              {title}
-            </AppText>
-          )}
+          {titleContent ?? <HeaderTitle title={title} />}
           {subtitle ? (
             <AppText variant="small" color="secondaryText" numberOfLines={1}>
               {subtitle}
@@ -53,7 +50,7 @@ const styles = StyleSheet.create({
   header: { borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: 62, paddingHorizontal: spacing.lg },
   backButton: { marginLeft: -spacing.md },
-  titles: { flex: 1, marginRight: spacing.sm },
+  titles: { flex: 1, marginRight: spacing.sm, paddingVertical: spacing.xs },
   actions: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
   toolbar: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -7,12 +7,16 @@ import { addMonths, getStartOfDate } from '../../../domain/dates';
 import { useIsOwner } from '../../../hooks/useIsOwner';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { useToday } from '../../../hooks/useToday';
-import { formatCalendarDate, formatDayAndMonth, joinDetails } from '../../../localization';
+import {
+  formatCalendarDate,
+  formatDayAndMonth,
+  formatMoneyShort,
+  joinDetails,
+} from '../../../localization';
 import { RouteName } from '../../../navigation/routeNames';
 import { colors, spacing } from '../../../theme';
-import { Button, EmptyState, ListRow, QueryList } from '../../../widgets';
+import { Button, EmptyState, ListRow, QueryList, SummaryPanel } from '../../../widgets';
 import { getDuesTag } from '../../billing/duesTag';
-import { DuesPanel } from '../DuesPanel';
 
 const YEARLESS_MONTH_COUNT = 6;
 
@@ -29,9 +33,9 @@ const OutstandingHeader = ({ summary: { outstandingPaise, debtorCount, advancePa
   );
   return (
     <View style={styles.header}>
-      <DuesPanel
+      <SummaryPanel
         label={t('buyers.outstanding')}
-        amountPaise={outstandingPaise}
+        value={formatMoneyShort(outstandingPaise)}
         captions={[caption]}
       />
     </View>

@@ -4,10 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { getCustomer } from '../../../database/customers';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
-import { formatPercent, joinDetails } from '../../../localization';
+import { formatMoneyShort, formatPercent, joinDetails } from '../../../localization';
 import { colors, spacing } from '../../../theme';
-import { Banner, QueryView, Screen, SegmentedControl, Stack } from '../../../widgets';
-import { DuesPanel } from '../DuesPanel';
+import { Banner, QueryView, Screen, SegmentedControl, Stack, SummaryPanel } from '../../../widgets';
 import { BoughtItemList } from './BoughtItemList';
 import { CustomerActions } from './CustomerActions';
 import { CustomerBillList } from './CustomerBillList';
@@ -44,9 +43,9 @@ const CustomerHistory = ({ customer }) => {
       {customer.archivedAt !== null && (
         <Banner tone="neutral" icon="archive-outline" message={t('archive.notice')} />
       )}
-      <DuesPanel
+      <SummaryPanel
         label={getBalanceLabel(duesPaise, t)}
-        amountPaise={Math.abs(duesPaise)}
+        value={formatMoneyShort(Math.abs(duesPaise))}
         captions={[address, terms]}
       />
       <SegmentedControl

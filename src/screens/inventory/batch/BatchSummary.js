@@ -4,9 +4,8 @@ import { StyleSheet } from 'react-native';
 import { sumField } from '../../../domain/money';
 import { formatExpiry, formatMoney, formatQuantity } from '../../../localization';
 import { spacing } from '../../../theme';
-import { Banner, Card, SectionHeading, Stack, ValueRow } from '../../../widgets';
+import { Banner, Card, SectionHeading, Stack, SummaryPanel, ValueRow } from '../../../widgets';
 import { formatStock, getBatchTag, getBatchUnits } from '../stockLabels';
-import { StockPanel } from '../StockPanel';
 import { useAlertDate } from '../useAlertDate';
 
 const listDistinct = (rows, field) =>
@@ -30,11 +29,11 @@ export const BatchSummary = ({ medicine, batch }) => {
           message={t('batch.shortfall', { quantity: formatQuantity(shortfall, units) })}
         />
       )}
-      <StockPanel
+      <SummaryPanel
         label={t('batch.inStock')}
-        quantityText={formatStock(batch.quantity, units)}
+        value={formatStock(batch.quantity, units)}
         tags={[batch.quantity > 0 && getBatchTag(batch, alertDate)].filter(Boolean)}
-        facts={[
+        figures={[
           {
             label: t('common:labels.expiry'),
             value: batch.expiry ? formatExpiry(batch.expiry) : t('common:labels.none'),

@@ -19,10 +19,10 @@ import {
   QueryView,
   Screen,
   ScrollBody,
+  SummaryPanel,
   useConfirm,
 } from '../../../widgets';
 import { formatStock, getMedicineTags } from '../stockLabels';
-import { StockPanel } from '../StockPanel';
 import { useAlertDate } from '../useAlertDate';
 
 import { MedicineBatches } from './MedicineBatches';
@@ -126,11 +126,11 @@ export const MedicinePane = ({ medicineId }) => {
                 onAction={openForm}
               />
             )}
-            <StockPanel
+            <SummaryPanel
               label={t('medicine.inStock')}
-              quantityText={formatStock(medicine.quantity, medicine)}
+              value={formatStock(medicine.quantity, medicine)}
               tags={isArchived ? [] : Object.values(getMedicineTags(medicine, alertDate))}
-              facts={[
+              figures={[
                 {
                   label: t('common:labels.mrp'),
                   value: medicine.mrpPaise === null ? NO_VALUE : formatMoney(medicine.mrpPaise),

@@ -8,10 +8,9 @@ import { useToday } from '../../../hooks/useToday';
 import { formatCount, formatRelativeDate, joinDetails } from '../../../localization';
 import { RouteName } from '../../../navigation/routeNames';
 import { selectStores, storeAdded, storeSelected } from '../../../slices/session';
-import { Button } from '../../../widgets';
+import { Button, SummaryPanel } from '../../../widgets';
 import { ColumnsBody } from '../ColumnsBody';
 import { formatRupees } from '../reportFormats';
-import { SummaryPanel } from '../SummaryPanel';
 
 import { StoreCard } from './StoreCard';
 import { StoreComparison } from './StoreComparison';
@@ -44,7 +43,7 @@ export const StoreOverview = ({ dashboard: { businessDate, generatedAt, stores }
           formatRelativeDate(businessDate, today),
           t('dashboard.total', { count: stores.length })
         )}
-        amount={formatRupees(sumField(stores, 'salesPaise'))}
+        value={formatRupees(sumField(stores, 'salesPaise'))}
         figures={TOTAL_FIELDS.map(field => ({
           label: t(`dashboard.totals.${field}`),
           value: formatCount(sumField(stores, field)),

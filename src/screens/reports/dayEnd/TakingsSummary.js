@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { sumFlows, sumTakings } from '../../../domain/dayEnd';
 import { TENDER_MODES } from '../../../domain/tenders';
 import { formatMoneyShort, formatPaymentMode, joinDetails } from '../../../localization';
-import { AppText } from '../../../widgets';
-import { SummaryPanel } from '../SummaryPanel';
+import { AppText, SummaryPanel } from '../../../widgets';
 
 /** The money that `flows` brought in by each mode, and what was sold on credit. */
 export const TakingsSummary = ({ flows, name }) => {
@@ -20,7 +19,7 @@ export const TakingsSummary = ({ flows, name }) => {
     <>
       <SummaryPanel
         label={joinDetails(t('dayEnd.takings'), name)}
-        amount={formatMoneyShort(sumTakings(flows))}
+        value={formatMoneyShort(sumTakings(flows))}
         figures={TENDER_MODES.map(mode => ({
           label: formatPaymentMode(mode),
           value: formatMoneyShort(sumTakings(flows.filter(flow => flow.mode === mode))),

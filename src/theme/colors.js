@@ -23,7 +23,8 @@ export const colors = {
   warningTint: '#fff3c4',
   scrim: 'rgba(34, 39, 46, 0.6)',
   camera: '#000000',
-  transparent: 'transparent',
+  // Android reads the keyword `transparent`, whose ARGB value is 0, as unset and draws text black.
+  transparent: 'rgba(255, 255, 255, 0)',
 };
 
 /** Colour pairs for status. Each foreground meets WCAG AA on its background. */

@@ -1,3 +1,5 @@
+import { processColor } from 'react-native';
+
 import { colors, tones } from './colors';
 
 const getLuminance = hexColor => {
@@ -34,4 +36,8 @@ test.each(Object.entries(tones))('the %s tone meets WCAG AA', (name, tone) => {
 
 test('an unchecked control meets the WCAG contrast for graphics', () => {
   expect(getContrastRatio(colors.control, colors.background)).toBeGreaterThanOrEqual(3);
+});
+
+test('no colour has the ARGB value 0, which Android reads as unset', () => {
+  expect(Object.keys(colors).filter(name => processColor(colors[name]) === 0)).toEqual([]);
 });

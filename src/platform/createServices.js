@@ -1,5 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { CameraView } from './camera/CameraView';
 import { createConfig } from './config';
 import { DatePicker } from './DatePicker';
@@ -19,13 +17,14 @@ import { printer } from './printer';
 import { scanReader } from './scanReader';
 import { share } from './share';
 import { sqlite } from './sqlite';
+import { createStorage } from './storage';
 
 /** @returns {import('../services').Services} The phone's adapters. */
 export const createServices = ({ apiUrl }) => ({
   config: createConfig(apiUrl),
   clock: { now: Date.now },
   sqlite,
-  storage: AsyncStorage,
+  storage: createStorage(),
   keychain,
   network,
   permissions,

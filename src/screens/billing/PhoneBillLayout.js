@@ -36,7 +36,7 @@ export const PhoneBillLayout = ({ notice, isRepeat }) => {
         hasLines && (isSearching ? <CartSummaryBar onPress={clearSearch} /> : <CheckoutPanel />)
       }
     >
-      <View aria-hidden={isSearching} style={styles.cart}>
+      <View collapsable={false} aria-hidden={isSearching} style={styles.cart}>
         {notice}
         <CartList empty={frequentItems} />
       </View>

@@ -35,6 +35,9 @@ export const SheetWindow = ({ label, isTall, onRequestClose, style, children }) 
       onRequestClose={() => (confirmation ? confirmation.onAnswer(false) : onRequestClose())}
     >
       <KeyboardAvoidingView
+        // Without this, a change of `importantForAccessibility` moves the native children to
+        // another parent, and Android closes any sheet among them.
+        collapsable={false}
         importantForAccessibility={confirmation ? 'no-hide-descendants' : 'auto'}
         behavior="padding"
         keyboardVerticalOffset={isTablet ? 0 : -insets.bottom}

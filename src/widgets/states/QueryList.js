@@ -39,6 +39,8 @@ export const QueryList = ({
     <FlatList
       data={items}
       initialNumToRender={12}
+      // On Android a clipped row loses its input's focus and closes its sheet.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       ItemSeparatorComponent={isCards ? null : RowSeparator}
       ListEmptyComponent={

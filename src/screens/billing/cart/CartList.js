@@ -43,6 +43,8 @@ export const CartList = memo(({ empty }) => {
       ListEmptyComponent={empty}
       ListFooterComponent={lineIds.length > 0 && !isKeyboardVisible ? CartTools : null}
       contentContainerStyle={styles.content}
+      // Android drops the focus of an input in a clipped view.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       onContentSizeChange={revealNewLine}

@@ -39,11 +39,7 @@ const PhotoView = ({ fileId, label, zoomFactor }) => {
           aria-label={label}
           source={{ uri }}
           resizeMode="contain"
-          onLoad={() =>
-            Image.getSize(uri, (pixelWidth, pixelHeight) =>
-              setAspectRatio(pixelWidth / pixelHeight)
-            )
-          }
+          onLoad={({ nativeEvent: { source } }) => setAspectRatio(source.width / source.height)}
           style={{ width, height: width / aspectRatio }}
         />
       </ScrollView>

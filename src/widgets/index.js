@@ -12,7 +12,7 @@ export { Tag } from './content/Tag';
 export { ValueRow } from './content/ValueRow';
 
 export { Button } from './controls/Button';
-export { CheckboxRow, RadioRow, SwitchRow } from './controls/ChoiceRows';
+export { CheckboxRow, SwitchRow } from './controls/ChoiceRows';
 export { FilterChips } from './controls/FilterChips';
 export { FloatingAction } from './controls/FloatingAction';
 export { IconAction } from './controls/IconAction';
@@ -28,10 +28,8 @@ export * from './forms/FormNumberFields';
 export * from './forms/FormTextFields';
 
 export { BareInput } from './inputs/BareInput';
-export { DateField, DateTimeField } from './inputs/DateFields';
-export { FieldLayout } from './inputs/FieldLayout';
-export { ExpiryField, IntegerField, MoneyField, PercentField } from './inputs/NumberFields';
-export { ParsedField } from './inputs/ParsedField';
+export { DateField } from './inputs/DateFields';
+export { MoneyField } from './inputs/NumberFields';
 export { PickerField } from './inputs/PickerField';
 export { SearchField } from './inputs/SearchField';
 export { SelectField } from './inputs/SelectField';

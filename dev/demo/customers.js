@@ -7,6 +7,7 @@ import { addDays, getBusinessDate, getStartOfDate } from '../../src/domain/dates
 
 const HOUR_MS = 60 * 60 * 1000;
 const RETURN_COUNT = 3;
+const RETURN_DELAY_MS = 24 * HOUR_MS;
 const RETURN_REASONS = ['Doctor changed the prescription', 'Bought extra', 'Pack was damaged'];
 
 // Name, opening dues, then each payment as [days ago, amount, mode].
@@ -36,7 +37,12 @@ const APPOINTMENTS = [
   [9, 11, 'Harpreet Singh', 'booked', null],
 ];
 
-const seedPayments = async (context, idsByName, { now, staffContext }) => {
+const seedPayments = async (context, idsByName, { now, setTime, staffContext }) => {
+  setTime(now - 50 * HOUR_MS);
+  const mistake = { customerId: idsByName['Harpreet Singh'], amountPaise: 20000, mode: 'cash' };
+  await reversePayment(context, { paymentId: await recordPayment(context, mistake) });
+
+  setTime(now);
   for (const [name, openingDuesPaise, ...payments] of ACCOUNTS) {
     const customerId = idsByName[name];
     await saveCustomer(context, { id: customerId, openingDuesPaise });
@@ -45,8 +51,12 @@ const seedPayments = async (context, idsByName, { now, staffContext }) => {
       await recordPayment(staffContext, { customerId, amountPaise, mode, businessDate });
     }
   }
-  const mistake = { customerId: idsByName['Harpreet Singh'], amountPaise: 20000, mode: 'cash' };
-  await reversePayment(context, { paymentId: await recordPayment(staffContext, mistake) });
+  const erroneousPayment = {
+    customerId: idsByName['Harpreet Singh'],
+    amountPaise: 20000,
+    mode: 'cash',
+  };
+  await reversePayment(context, { paymentId: await recordPayment(staffContext, erroneousPayment) });
 
   for (const [name, advancePaise] of SETTLED_ACCOUNTS) {
     const customerId = idsByName[name];
@@ -58,15 +68,16 @@ const seedPayments = async (context, idsByName, { now, staffContext }) => {
   }
 };
 
-const seedReturns = async (context, { random, staffContext }) => {
+const seedReturns = async (context, { random, now, setTime, staffContext }) => {
   const lines = await context.database.all(
-    `SELECT billId, min(quantity, unitsPerPack) AS quantity
+    `SELECT billId, createdAt, min(quantity, unitsPerPack) AS quantity
      FROM bills JOIN billLines ON billId = bills.id
-     WHERE status = 'active' AND customerId IS NOT NULL AND position = 1
+     WHERE status = 'active' AND customerId IS NOT NULL AND position = 1 AND createdAt < ?
      GROUP BY billId ORDER BY createdAt DESC LIMIT ?`,
-    [RETURN_COUNT]
+    [now - RETURN_DELAY_MS, RETURN_COUNT]
   );
-  for (const { billId, quantity } of lines) {
+  for (const { billId, createdAt, quantity } of lines.reverse()) {
+    setTime(createdAt + RETURN_DELAY_MS);
     const reason = random.pickItem(RETURN_REASONS);
     const items = [{ position: 1, quantity, isRestocked: reason !== RETURN_REASONS.at(-1) }];
     await saveSaleReturn(staffContext, { billId, items, reason });
@@ -76,11 +87,12 @@ const seedReturns = async (context, { random, staffContext }) => {
 const seedAppointments = async (context, idsByName, { random, now }) => {
   const doctors = await listDoctors(context.database);
   for (const [dayOffset, hour, name, status, note] of APPOINTMENTS) {
+    const scheduledAt = getStartOfDate(addDays(getBusinessDate(now), dayOffset)) + hour * HOUR_MS;
     await saveAppointment(context, {
       customerId: idsByName[name],
       doctorId: note === 'Monthly refill' ? null : random.pickItem(doctors).id,
-      scheduledAt: getStartOfDate(addDays(getBusinessDate(now), dayOffset)) + hour * HOUR_MS,
-      status,
+      scheduledAt,
+      status: status === 'done' && scheduledAt > now ? 'booked' : status,
       note,
     });
   }

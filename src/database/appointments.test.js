@@ -10,7 +10,7 @@ beforeEach(async () => {
   customerId = await addTestCustomer(context);
 });
 
-const bookAt = (indiaTime, fields) =>
+const bookAppointmentAt = (indiaTime, fields) =>
   saveAppointment(context, {
     customerId,
     scheduledAt: Date.parse(`${indiaTime}+05:30`),
@@ -21,9 +21,9 @@ const countJanuary = () =>
   countAppointmentsByDate(context.database, { startDate: '2027-01-01', endDate: '2027-01-31' });
 
 test('the list runs from the start of startDate in India, earliest first', async () => {
-  const laterId = await bookAt('2027-01-15T09:00');
-  const earlierId = await bookAt('2027-01-12T00:15');
-  await bookAt('2027-01-11T23:45');
+  const laterId = await bookAppointmentAt('2027-01-15T09:00');
+  const earlierId = await bookAppointmentAt('2027-01-12T00:15');
+  await bookAppointmentAt('2027-01-11T23:45');
 
   const rows = await listAppointments(context.database, { startDate: '2027-01-12', limit: 10 });
 
@@ -31,21 +31,24 @@ test('the list runs from the start of startDate in India, earliest first', async
 });
 
 test('appointments are counted on their date in India', async () => {
-  await bookAt('2027-01-31T00:15');
-  await bookAt('2027-01-31T23:45');
-  await bookAt('2027-02-01T00:15');
+  await bookAppointmentAt('2027-01-31T00:15');
+  await bookAppointmentAt('2027-01-31T23:45');
+  await bookAppointmentAt('2027-02-01T00:15');
 
   expect(await countJanuary()).toEqual({ '2027-01-31': 2 });
 });
 
 test('a cancelled appointment is not counted', async () => {
-  await saveAppointment(context, { id: await bookAt('2027-01-15T09:00'), status: 'cancelled' });
+  await saveAppointment(context, {
+    id: await bookAppointmentAt('2027-01-15T09:00'),
+    status: 'cancelled',
+  });
 
   expect(await countJanuary()).toEqual({});
 });
 
 test('an appointment needs a customer', async () => {
-  await expect(bookAt('2027-01-15T09:00', { customerId: null })).rejects.toMatchObject({
+  await expect(bookAppointmentAt('2027-01-15T09:00', { customerId: null })).rejects.toMatchObject({
     code: 'customers:errors.appointmentIncomplete',
   });
 });

@@ -16,15 +16,15 @@ const listSequences = async options => {
 beforeAll(async () => {
   const context = await createTestContext();
   database = context.database;
-  const sellAt = (time, cartFields) =>
+  const sellBatchAt = (time, cartFields) =>
     sellBatches({ ...context, clock: { now: () => Date.parse(time) } }, [item], cartFields);
   const item = await addTestStock(context);
   const customerId = await saveCustomer(context, { name: 'Asha Verma', phone: '9822012345' });
 
-  const billId = await sellAt('2027-01-09T23:59+05:30');
-  await sellAt('2027-01-10T00:01+05:30', { customerId });
+  const billId = await sellBatchAt('2027-01-09T23:59+05:30');
+  await sellBatchAt('2027-01-10T00:01+05:30', { customerId });
   await database.run('UPDATE documentCounters SET lastNumber = 4812');
-  await sellAt('2027-01-11T10:00+05:30');
+  await sellBatchAt('2027-01-11T10:00+05:30');
   firstNumber = (await getBill(database, { billId })).number;
 });
 

@@ -16,7 +16,7 @@ beforeEach(async () => {
   ({ batchId } = await addTestStock(context, { mrpPaise: 10000 }));
 });
 
-const sellAt = indiaTime => {
+const sellBatchAt = indiaTime => {
   context.clock.setTime(Date.parse(`${indiaTime}+05:30`));
   return sellBatches(context, [{ batchId, quantity: 1 }]);
 };
@@ -45,21 +45,21 @@ const insertReturn = (billId, totalPaise) =>
 const listDays = () => listRecentDailySales(context.database, { today: TODAY });
 
 test('assigns bills to days at midnight in India', async () => {
-  await sellAt('2027-01-04T23:59');
-  await sellAt('2027-01-05T00:00');
-  await sellAt('2027-01-10T23:59');
-  await sellAt('2027-01-11T00:00');
-  await sellAt('2027-01-11T00:30');
+  await sellBatchAt('2027-01-04T23:59');
+  await sellBatchAt('2027-01-05T00:00');
+  await sellBatchAt('2027-01-10T23:59');
+  await sellBatchAt('2027-01-11T00:00');
+  await sellBatchAt('2027-01-11T00:30');
   expect((await listDays()).map(day => day.billCount)).toEqual([1, 0, 0, 0, 0, 1, 2]);
 });
 
 test('subtracts a return on the day of the return', async () => {
-  await insertReturn(await sellAt('2027-01-10T12:00'), 4000);
+  await insertReturn(await sellBatchAt('2027-01-10T12:00'), 4000);
   expect((await listDays()).slice(-2).map(day => day.salesPaise)).toEqual([10000, -4000]);
 });
 
 test('leaves out a cancelled bill and its returns', async () => {
-  const billId = await sellAt('2027-01-11T09:00');
+  const billId = await sellBatchAt('2027-01-11T09:00');
   await insertReturn(billId, 4000);
   await cancelBill(context, { billId, reason: 'Wrong item' });
   expect((await listDays()).at(-1)).toEqual({ date: TODAY, salesPaise: 0, billCount: 0 });

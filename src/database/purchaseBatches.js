@@ -9,7 +9,7 @@ import { joinBatchRows, listAttachableBatches } from './purchases';
 import { listRowsById, pickChangedFields } from './rows';
 
 /** A batch row's medicine and pack size never change, so a line that changes either leaves it. */
-const keepsBatchRow = ({ original, unitsPerPack }, medicine) =>
+const canReuseBatchRow = ({ original, unitsPerPack }, medicine) =>
   original?.medicineId === medicine.id && original.unitsPerPack === unitsPerPack;
 
 /** Returns the `purchases.lines` of `draft`. `medicines` is parallel to its lines. */
@@ -21,7 +21,7 @@ export const preparePurchaseLines = async (tx, { draft, medicines, storedLines }
   const attachedIds = new Set();
   return draft.lines.map((line, index) => {
     const figures = getLineFigures(line);
-    if (keepsBatchRow(line, medicines[index])) {
+    if (canReuseBatchRow(line, medicines[index])) {
       const storedLine = storedLines.find(({ batchId }) => batchId === line.original.id);
       const attachedQuantity = storedLine?.attachedQuantity ?? 0;
       return { batchId: line.original.id, ...figures, attachedQuantity };

@@ -76,10 +76,10 @@ export const allocateCount = (batch, countedQuantity) => {
   const newestRow = batch.rows[batch.rows.length - 1];
   const rows = batch.rows.filter(row => row.quantity !== 0 || row === newestRow).reverse();
   const keptRows = allocateBatchRows({ rows }, countedQuantity);
-  const surplusQuantity = countedQuantity - sumField(keptRows, 'quantity');
+  const excessQuantity = countedQuantity - sumField(keptRows, 'quantity');
   return rows.map(row => {
     const keptQuantity = keptRows.find(({ id }) => id === row.id)?.quantity ?? 0;
-    const quantity = keptQuantity + (row === newestRow ? surplusQuantity : 0);
+    const quantity = keptQuantity + (row === newestRow ? excessQuantity : 0);
     return { id: row.id, quantity, quantityDelta: quantity - row.quantity };
   });
 };

@@ -9,7 +9,7 @@ const printExpiryOutcomes = async () => {
   const context = await createTestContext();
   const expiry = parseExpiryInput('02/2028');
   const { batchId } = await addTestStock(context, { expiry });
-  const sellAt = time => {
+  const sellBatchAt = time => {
     context.clock.setTime(Date.parse(time));
     return sellBatches(context, [{ batchId }]).then(
       () => 'sold',
@@ -19,8 +19,8 @@ const printExpiryOutcomes = async () => {
   const outcomes = {
     expiry,
     expiryText: formatExpiry(expiry),
-    lastMinute: await sellAt('2028-02-29T23:59:00+05:30'),
-    nextMinute: await sellAt('2028-03-01T00:00:00+05:30'),
+    lastMinute: await sellBatchAt('2028-02-29T23:59:00+05:30'),
+    nextMinute: await sellBatchAt('2028-03-01T00:00:00+05:30'),
   };
   console.log(JSON.stringify(outcomes));
 };

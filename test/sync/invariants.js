@@ -15,7 +15,7 @@ const groupRows = (rows = [], column) => {
 };
 
 /** Invariant 3: every change was accepted in the end. */
-const checkNothingRefused = async devices => {
+const checkNoRefusedChanges = async devices => {
   for (const { database } of devices) {
     const changes = await listUnacknowledgedChanges(database);
     const summaries = changes.map(({ type, status, reasonDetail }) => [type, status, reasonDetail]);
@@ -24,7 +24,7 @@ const checkNothingRefused = async devices => {
 };
 
 /** Invariants 2 and 5: every row of every saved change is on the server. */
-const checkNothingLost = (server, savedChanges) => {
+const checkNoDataLoss = (server, savedChanges) => {
   const rowsByIdByTable = new Map(
     Object.entries(server).map(([table, rows]) => [table, indexById(rows)])
   );
@@ -161,9 +161,9 @@ const checkDeviceEqualsServer = async ({ database }, server) => {
 
 /** Throws unless the fully synced `devices` and the server satisfy every sync invariant. */
 export const checkInvariants = async (devices, savedChanges = []) => {
-  await checkNothingRefused(devices);
+  await checkNoRefusedChanges(devices);
   const server = await fetchServerRows(devices[0]);
-  checkNothingLost(server, savedChanges);
+  checkNoDataLoss(server, savedChanges);
   checkNumbersAreUnique(server);
   checkBillStock(server);
   checkReturnedValues(server);

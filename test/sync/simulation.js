@@ -51,9 +51,9 @@ export const runOperation = async ({ random }, { context, database }) => {
 };
 
 const synchronizeDevice = async ({ random }, device) => {
-  const isLostConnection = error => isAxiosError(error) && !(error.response?.status > 401);
+  const isNetworkError = error => isAxiosError(error) && !(error.response?.status > 401);
   const shouldYield = () => random.hasChance(0.2);
-  await ignoreErrors(device.synchronize({ shouldYield }), isLostConnection);
+  await ignoreErrors(device.synchronize({ shouldYield }), isNetworkError);
   if (device.isSignedOut) {
     await device.signIn(device.account);
   }
@@ -66,7 +66,7 @@ const runWithDiskError = run => async (simulation, device) => {
   await device.restart();
 };
 
-const setWrongClock = ({ random }, device) => {
+const skewClock = ({ random }, device) => {
   device.clockErrorMs = random.getInteger(-MAX_CLOCK_ERROR_MS, MAX_CLOCK_ERROR_MS);
 };
 
@@ -87,7 +87,7 @@ const SIMULATION_STEPS = [
   { weight: 200, run: synchronizeDevice },
   { weight: 10, run: runWithDiskError(runOperation) },
   { weight: 10, run: runWithDiskError(synchronizeDevice) },
-  { weight: 10, run: setWrongClock },
+  { weight: 10, run: skewClock },
   { weight: 15, run: invalidateAccessToken },
   { weight: 15, run: (_simulation, device) => device.restart() },
   { weight: 4, run: ({ random, accounts }, device) => device.signIn(random.pickItem(accounts)) },

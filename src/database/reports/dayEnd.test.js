@@ -30,9 +30,9 @@ beforeEach(async () => {
 
 const listDays = ({ database, user }, date = TODAY) =>
   listUserDays(database, { date, viewer: user });
-const getOwnDay = async (context, date) => (await listDays(context, date))[0];
+const getCurrentUserDay = async (context, date) => (await listDays(context, date))[0];
 const getCash = async (context, date) =>
-  calculateExpectedCash((await getOwnDay(context, date)).flows, 0);
+  calculateExpectedCash((await getCurrentUserDay(context, date)).flows, 0);
 const closeDay = (context, fields) =>
   saveDayClosing(context, { date: TODAY, openingCashPaise: 0, countedCashPaise: 0, ...fields });
 
@@ -43,7 +43,7 @@ test('splits a bill into its tenders and its unpaid part', async () => {
   ];
   await sellBatches(owner, [{ batchId, quantity: 3 }], { customerId, receivedTenders });
 
-  const { flows } = await getOwnDay(owner);
+  const { flows } = await getCurrentUserDay(owner);
   const amounts = ['cash', 'upi', 'credit'].map(mode => sumFlows(flows, { mode }));
   expect([...amounts, sumTakings(flows)]).toEqual([10000, 15000, 5000, 25000]);
 });
@@ -97,7 +97,7 @@ test('only a cash payment to a supplier leaves the drawer', async () => {
 test('a payout leaves the drawer until the owner reverses it', async () => {
   await createCashPayout(staff, { amountPaise: 6000, note: 'Tea' });
   const cashAfterPayout = await getCash(staff);
-  await reverseCashPayout(owner, { payoutId: (await getOwnDay(staff)).payouts[0].id });
+  await reverseCashPayout(owner, { payoutId: (await getCurrentUserDay(staff)).payouts[0].id });
 
   expect([cashAfterPayout, await getCash(staff)]).toEqual([-6000, 0]);
 });
@@ -116,7 +116,7 @@ test("a closing stores the expected cash of its user's own flows", async () => {
 
   await closeDay(staff, { openingCashPaise: 50000, countedCashPaise: 59000 });
 
-  expect((await getOwnDay(staff)).closing).toMatchObject({
+  expect((await getCurrentUserDay(staff)).closing).toMatchObject({
     expectedCashPaise: 60000,
     countedCashPaise: 59000,
   });
@@ -133,7 +133,7 @@ test("a second count replaces that user's closing alone", async () => {
 test("the next day starts with the user's last opening cash", async () => {
   await closeDay(staff, { openingCashPaise: 200000 });
 
-  expect((await getOwnDay(staff, TOMORROW)).openingCashPaise).toBe(200000);
+  expect((await getCurrentUserDay(staff, TOMORROW)).openingCashPaise).toBe(200000);
 });
 
 test.each([null, NaN, -1, 1.5])('refuses a counted amount of %p', async countedCashPaise => {

@@ -25,7 +25,7 @@ beforeEach(async () => {
 });
 
 /** Each unit sells for ₹112, of which ₹100 is taxable and ₹20 is margin. */
-const sellAt = (indiaTime, quantity = 1) => {
+const sellBatchAt = (indiaTime, quantity = 1) => {
   setIndiaTime(context, indiaTime);
   return sellBatches(context, [{ batchId, quantity }]);
 };
@@ -58,7 +58,7 @@ test('6 tablets of a strip of 15 at 10% off have a margin of 5.90 in every repor
 });
 
 test('a bill at 00:30 on 1 April in India counts on 1 April', async () => {
-  await sellAt('2027-04-01T00:30');
+  await sellBatchAt('2027-04-01T00:30');
 
   const { series } = await getReport({ startDate: '2027-03-31', endDate: '2027-04-01' });
 
@@ -70,7 +70,7 @@ test('a bill at 00:30 on 1 April in India counts on 1 April', async () => {
 
 test('a sale of unknown cost is left out of the margin and reported', async () => {
   const uncosted = await addTestStock(context, { name: 'Bandage' });
-  await sellAt('2027-01-10T12:00');
+  await sellBatchAt('2027-01-10T12:00');
   await sellBatches(context, [{ batchId: uncosted.batchId, quantity: 2 }]);
 
   expect(await getReport(JANUARY)).toMatchObject({
@@ -88,7 +88,7 @@ test.each([
 ])('the ranking %s lists %j', async (ranking, expectedNames) => {
   const faceWash = await addTestStock(context, { name: 'Face Wash', purchaseRatePaise: 1000 });
   const uncosted = await addTestStock(context, { name: 'Bandage' });
-  await sellAt('2027-01-10T12:00', 2);
+  await sellBatchAt('2027-01-10T12:00', 2);
   await sellBatches(context, [faceWash, { ...uncosted, quantity: 3 }]);
 
   const items = await listItemSales(context.database, { range: JANUARY, ranking, limit: 10 });
@@ -100,7 +100,7 @@ test.each([
   ['a restocked return gives its cost back', true, -2000],
   ['a written-off return keeps its cost', false, -10000],
 ])('%s', async (_, isRestocked, marginPaise) => {
-  await returnAt('2027-01-10T12:00', await sellAt('2027-01-09T12:00', 3), { isRestocked });
+  await returnAt('2027-01-10T12:00', await sellBatchAt('2027-01-09T12:00', 3), { isRestocked });
 
   expect(await getReport(createDayRange('2027-01-10'))).toMatchObject({
     salesPaise: -11200,
@@ -110,7 +110,7 @@ test.each([
 });
 
 test("a bill's margin is net of a return after the range", async () => {
-  await returnAt('2027-01-10T12:00', await sellAt('2026-12-09T12:00', 3));
+  await returnAt('2027-01-10T12:00', await sellBatchAt('2026-12-09T12:00', 3));
 
   const range = createDayRange('2026-12-09');
   const bills = await listBillMargins(context.database, { range, limit: 10 });
@@ -119,7 +119,7 @@ test("a bill's margin is net of a return after the range", async () => {
 });
 
 test('units that two devices both took back are subtracted once', async () => {
-  const billId = await sellAt('2027-01-09T12:00', 3);
+  const billId = await sellBatchAt('2027-01-09T12:00', 3);
   const saleReturnId = await returnAt('2027-01-10T12:00', billId, { quantity: 2 });
   const saleReturn = await getRow(context.database, 'saleReturns', saleReturnId);
   const line = await context.database.get('SELECT * FROM saleReturnLines');
@@ -134,7 +134,7 @@ test('units that two devices both took back are subtracted once', async () => {
 
 test('a later cancellation removes a bill and its return from cached periods', async () => {
   const range = { startDate: '2026-11-01', endDate: TODAY };
-  const billId = await sellAt('2026-11-09T12:00', 3);
+  const billId = await sellBatchAt('2026-11-09T12:00', 3);
   await returnAt('2026-12-10T12:00', billId);
   await getReport(range);
   await listItemSales(context.database, { range, limit: 10 });
@@ -146,10 +146,10 @@ test('a later cancellation removes a bill and its return from cached periods', a
 });
 
 test('a partial month is compared with the same days of the month before', async () => {
-  await sellAt('2026-11-20T12:00', 5);
-  await sellAt('2026-12-11T23:59', 2);
-  await sellAt('2026-12-12T00:00', 8);
-  await sellAt('2027-01-05T12:00', 3);
+  await sellBatchAt('2026-11-20T12:00', 5);
+  await sellBatchAt('2026-12-11T23:59', 2);
+  await sellBatchAt('2026-12-12T00:00', 8);
+  await sellBatchAt('2027-01-05T12:00', 3);
 
   const months = await listMonthlyGrowth(context.database, { today: TODAY });
   const report = await getSalesReport(context.database, createPresetPeriod('thisMonth', TODAY));
@@ -159,7 +159,7 @@ test('a partial month is compared with the same days of the month before', async
 });
 
 test("one day's chart extends to an hour with a sale outside the usual ones", async () => {
-  await sellAt('2027-01-10T23:30');
+  await sellBatchAt('2027-01-10T23:30');
 
   const { series } = await getReport(createDayRange('2027-01-10'));
 

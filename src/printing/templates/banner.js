@@ -4,7 +4,7 @@ import { html } from '../html/markup';
 import { A4, NARROW_SCREEN } from '../html/page';
 import { renderItemTable } from './itemTable';
 import {
-  renderFacts,
+  renderMetadata,
   renderFooterText,
   renderNotes,
   renderPartyColumns,
@@ -27,7 +27,7 @@ export const bannerTemplate = {
         <p class="heading">${invoice.total}</p>
       </div>
     </header>
-    ${renderFacts(invoice)} ${renderPartyColumns(invoice)}
+    ${renderMetadata(invoice)} ${renderPartyColumns(invoice)}
     ${renderItemTable(invoice, ITEM_COLUMN_KEYS)}
     <footer class="unbroken">
       <section class="closing">
@@ -53,9 +53,9 @@ export const bannerTemplate = {
     .headline { flex: none; text-align: right; }
     .headline h2 { font: inherit; }
     .headline .heading { font-size: 2.4em; }
-    .facts { display: flex; flex-wrap: wrap; gap: 0.5em 1.2em; margin: 1.2em 0; }
-    .fact { flex: 1 1 10em; padding: 0 0.9em; }
-    .fact .label { display: block; }
+    .metadata { display: flex; flex-wrap: wrap; gap: 0.5em 1.2em; margin: 1.2em 0; }
+    .metadata-field { flex: 1 1 10em; padding: 0 0.9em; }
+    .metadata-field .label { display: block; }
     .reference { width: 100%; padding: 0 0.9em; }
     .parties { margin-bottom: 1.2em; }
     .party { padding: 0.7em 0.9em; border-radius: 0.6em; background: ${colors.orangeTint}; }
@@ -74,7 +74,7 @@ export const bannerTemplate = {
       h1 { font-size: 1.4em; }
       .headline { display: flex; justify-content: space-between; align-items: baseline; gap: 1em; text-align: left; }
       .headline .heading { flex: none; font-size: 1.8em; }
-      .fact, .reference { flex-basis: 9em; padding: 0; }
+      .metadata-field, .reference { flex-basis: 9em; padding: 0; }
       .items .details td { padding-left: 0.5em; }
       .aside { align-self: stretch; width: auto; }
     }

@@ -4,7 +4,7 @@ import { html } from '../html/markup';
 import { A5, NARROW_SCREEN, toLandscape } from '../html/page';
 import { renderItemTable } from './itemTable';
 import {
-  renderFacts,
+  renderMetadata,
   renderFooterText,
   renderNotes,
   renderPartyLines,
@@ -39,7 +39,7 @@ export const landscapeTemplate = {
     <header>
       <div class="brand">${renderLogo(logoUri)} ${renderSeller(invoice.seller)}</div>
       <h2>${invoice.title}</h2>
-      ${renderFacts(invoice)}
+      ${renderMetadata(invoice)}
     </header>
     <section class="party-lines">${renderPartyLines(invoice)}</section>
     ${renderItemTable(invoice, ITEM_COLUMN_KEYS)}
@@ -58,7 +58,7 @@ export const landscapeTemplate = {
     .brand { display: flex; flex: 1; align-items: center; gap: 0.8em; }
     h1, h2 { color: ${colors.navy}; }
     h2 { max-width: 11em; padding: 0.35em 0.9em; border: 3px double; text-align: center; text-transform: uppercase; font-size: 1.05em; }
-    .facts { width: 28%; text-align: right; }
+    .metadata { width: 28%; text-align: right; }
     .party-lines { display: flex; flex-wrap: wrap; gap: 0 2em; }
     .party-lines:has(p) { padding: 0.4em 0; border-top: 1px solid ${colors.navy}; }
     .items th { color: ${colors.paper}; background: ${colors.navy}; }
@@ -76,8 +76,8 @@ export const landscapeTemplate = {
     ${NARROW_SCREEN} {
       header { flex-direction: column; align-items: stretch; }
       h2 { max-width: none; }
-      .facts { width: auto; }
-      .fact { display: flex; justify-content: space-between; align-items: baseline; }
+      .metadata { width: auto; }
+      .metadata-field { display: flex; justify-content: space-between; align-items: baseline; }
       .aside { width: auto; }
     }
   `,

@@ -4,7 +4,7 @@ import { html } from '../html/markup';
 import { A4, NARROW_SCREEN } from '../html/page';
 import { renderItemTable } from './itemTable';
 import {
-  renderFacts,
+  renderMetadata,
   renderFooterText,
   renderNotes,
   renderPartyColumns,
@@ -36,7 +36,7 @@ export const ledgerTemplate = {
     <h2 class="centered">${invoice.title}</h2>
     <header class="frame">
       <div class="brand">${renderLogo(logoUri)} ${renderSeller(invoice.seller)}</div>
-      ${renderFacts(invoice)}
+      ${renderMetadata(invoice)}
     </header>
     ${renderPartyColumns(invoice)} ${renderItemTable(invoice, ITEM_COLUMN_KEYS)}
     <footer class="unbroken">
@@ -60,10 +60,10 @@ export const ledgerTemplate = {
     .frame > *, .party { padding: 0.7em; }
     .frame > * + *, .party + .party { border-left: ${BORDER}; }
     .brand { display: flex; flex: 1; align-items: center; gap: 0.9em; }
-    .facts, .aside { flex: none; width: 36%; }
-    .fact { display: flex; justify-content: space-between; align-items: baseline; gap: 0.8em; padding: 0.1em 0; }
-    .fact .label { flex: none; }
-    .fact b { text-align: right; }
+    .metadata, .aside { flex: none; width: 36%; }
+    .metadata-field { display: flex; justify-content: space-between; align-items: baseline; gap: 0.8em; padding: 0.1em 0; }
+    .metadata-field .label { flex: none; }
+    .metadata-field b { text-align: right; }
     .items { margin-bottom: -1px; border: ${BORDER}; font-size: 0.95em; }
     .items th, .taxes th, .taxes td { border: ${BORDER}; }
     .items th, .taxes th { background: ${colors.shade}; }
@@ -75,8 +75,8 @@ export const ledgerTemplate = {
     ${NARROW_SCREEN} {
       header.frame, .frame:not(.closing) { flex-direction: column; }
       .frame > * + *, .party + .party { border-left: 0; }
-      .facts, .aside { width: auto; }
-      .facts, .party + .party, .closing .fill { border-top: ${BORDER}; }
+      .metadata, .aside { width: auto; }
+      .metadata, .party + .party, .closing .fill { border-top: ${BORDER}; }
       .fill:not(:has(*)) { display: none; }
     }
   `,

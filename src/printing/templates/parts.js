@@ -38,15 +38,15 @@ export const renderReference = ({ reference }) =>
   reference && html`<p class="reference">${reference}</p>`;
 
 /** Returns the number, date and place of supply as labelled rows. */
-export const renderFacts = invoice => html`
-  <div class="facts">
+export const renderMetadata = invoice => html`
+  <div class="metadata">
     ${[
       ['No.', invoice.number],
       ['Date', invoice.dateTime],
       ['Place of supply', invoice.placeOfSupply],
     ].map(
       ([label, value]) =>
-        html`<p class="fact"><span class="label">${label}</span> <b>${value}</b></p>`
+        html`<p class="metadata-field"><span class="label">${label}</span> <b>${value}</b></p>`
     )}
     ${renderReference(invoice)}
   </div>

@@ -3,7 +3,7 @@ import { renderLogo, renderSeller, renderUpiRequest } from '../html/brandParts';
 import { html } from '../html/markup';
 import { renderItemTable } from './itemTable';
 import {
-  renderFacts,
+  renderMetadata,
   renderFooterText,
   renderMixedTaxTable,
   renderNotes,
@@ -22,7 +22,7 @@ export const receiptTemplate = {
   render: (invoice, logoUri) => html`
     <header class="centered">${renderLogo(logoUri)} ${renderSeller(invoice.seller)}</header>
     <h2 class="centered">${invoice.title}</h2>
-    <section>${renderFacts(invoice)} ${renderPartyLines(invoice)}</section>
+    <section>${renderMetadata(invoice)} ${renderPartyLines(invoice)}</section>
     ${renderItemTable(invoice)}
     <section>${renderSummary(invoice)}</section>
     <footer class="centered stack">
@@ -36,7 +36,7 @@ export const receiptTemplate = {
     h2 { margin-top: 0.5em; padding: 0.25em 0; border-top: ${DASHED_RULE}; border-bottom: ${DASHED_RULE};
       font-size: 1em; letter-spacing: 0.1em; text-transform: uppercase; }
     section { padding: 0.4em 0; border-bottom: ${DASHED_RULE}; }
-    .fact { display: flex; justify-content: space-between; align-items: baseline; gap: 1em; }
+    .metadata-field { display: flex; justify-content: space-between; align-items: baseline; gap: 1em; }
     .items, .items thead, .taxes th { border-bottom: ${DASHED_RULE}; }
     .items tr > :first-child, .taxes tr > :first-child { padding-left: 0; }
     .items tr > :last-child, .taxes tr > :last-child { padding-right: 0; }

@@ -4,7 +4,7 @@ import { html } from '../html/markup';
 import { A4, NARROW_SCREEN } from '../html/page';
 import { renderItemTable } from './itemTable';
 import {
-  renderFacts,
+  renderMetadata,
   renderFooterText,
   renderNotes,
   renderPartyColumns,
@@ -25,7 +25,7 @@ export const sidebarTemplate = {
       </aside>
       <article>
         <h2>${invoice.title}</h2>
-        ${renderFacts(invoice)} ${renderItemTable(invoice)}
+        ${renderMetadata(invoice)} ${renderItemTable(invoice)}
         <footer class="unbroken stack">
           ${renderSummary(invoice)} ${renderTaxTable(invoice)} ${renderNotes(invoice)}
           ${renderSignature(invoice)} ${renderFooterText(invoice)}
@@ -45,8 +45,8 @@ export const sidebarTemplate = {
     .parties, .upi { flex-direction: column; align-items: flex-start; gap: 1em; margin-top: 1.2em; padding-top: 1.2em; border-top: 1px solid ${colors.green}; }
     .party .muted, .upi .muted { margin-top: 0; }
     article { flex: 1; min-width: 0; }
-    .facts { margin: 0.6em 0 1.4em; }
-    .fact .label { display: inline-block; min-width: 8.5em; }
+    .metadata { margin: 0.6em 0 1.4em; }
+    .metadata-field .label { display: inline-block; min-width: 8.5em; }
     .items th { color: ${colors.green}; border-bottom: 1px solid; }
     .items th:first-child, .items td:first-child { padding-left: 0; }
     .items th:last-child, .items td:last-child { padding-right: 0; }

@@ -70,21 +70,21 @@ export const StockAlertScheduler = () => {
         scheduledJson = JSON.stringify(alerts);
       }
     };
-    const scheduleNow = () => {
+    const scheduleImmediately = () => {
       clearTimeout(timer);
       timer = null;
       // A failure leaves `scheduledJson` as it was, so the next commit tries again.
       enqueue(replaceAlerts).catch(console.warn);
     };
-    const scheduleSoon = () => {
-      timer ??= setTimeout(scheduleNow, SCHEDULE_DELAY_MS);
+    const scheduleDebounced = () => {
+      timer ??= setTimeout(scheduleImmediately, SCHEDULE_DELAY_MS);
     };
 
-    scheduleSoon();
-    const unsubscribe = database.subscribe(scheduleSoon);
+    scheduleDebounced();
+    const unsubscribe = database.subscribe(scheduleDebounced);
     // Timers stop in the background, and the permission may have changed by the next foreground.
     const subscription = AppState.addEventListener('change', appState =>
-      appState === 'active' ? scheduleSoon() : scheduleNow()
+      appState === 'active' ? scheduleDebounced() : scheduleImmediately()
     );
     return () => {
       clearTimeout(timer);

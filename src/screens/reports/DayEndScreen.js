@@ -13,7 +13,7 @@ import { DayEndBody } from './dayEnd/DayEndBody';
 import { PayoutSheet } from './dayEnd/PayoutSheet';
 import { HistoryBanner } from './HistoryBanner';
 
-const EVERYONE = 'everyone';
+const ALL_USERS = 'everyone';
 
 /** One day's takings and cash count of the signed-in user. An owner can also see the others'. */
 export const DayEndScreen = () => {
@@ -30,17 +30,17 @@ export const DayEndScreen = () => {
   );
 
   const userDays = query.data ?? [];
-  const [ownDay, ...otherDays] = userDays;
+  const [currentUserDay, ...otherDays] = userDays;
   const userOptions = [
     { value: user.id, label: t('dayEnd.mine') },
     ...otherDays.map(day => ({ value: day.userId, label: day.name })),
-    ...(otherDays.length > 0 ? [{ value: EVERYONE, label: t('dayEnd.everyone') }] : []),
+    ...(otherDays.length > 0 ? [{ value: ALL_USERS, label: t('dayEnd.everyone') }] : []),
   ];
   const shownId = userOptions.some(option => option.value === selectedId) ? selectedId : user.id;
-  const shownDays = userDays.filter(day => shownId === EVERYONE || day.userId === shownId);
+  const shownDays = userDays.filter(day => shownId === ALL_USERS || day.userId === shownId);
   const closeSheet = () => setOpenSheet(null);
 
-  const footer = ownDay && shownId === user.id && (
+  const footer = currentUserDay && shownId === user.id && (
     <FieldRow>
       {date === today && (
         <Button
@@ -51,7 +51,7 @@ export const DayEndScreen = () => {
         />
       )}
       <Button
-        label={t(ownDay.closing ? 'dayEnd.countAgain' : 'dayEnd.count')}
+        label={t(currentUserDay.closing ? 'dayEnd.countAgain' : 'dayEnd.count')}
         onPress={() => setOpenSheet('count')}
       />
     </FieldRow>
@@ -74,7 +74,7 @@ export const DayEndScreen = () => {
       <QueryView query={query}>
         {() => <DayEndBody userDays={shownDays} onSelectUser={setSelectedId} />}
       </QueryView>
-      {openSheet === 'count' && <CountCashSheet userDay={ownDay} onClose={closeSheet} />}
+      {openSheet === 'count' && <CountCashSheet userDay={currentUserDay} onClose={closeSheet} />}
       {openSheet === 'payout' && <PayoutSheet onClose={closeSheet} />}
     </Screen>
   );

@@ -8,7 +8,7 @@ import { DetailPaneContext, ScreenContext } from './layoutContexts';
 import { ScreenHeader } from './ScreenHeader';
 import { useScreenNavigation } from './useScreenNavigation';
 
-const FLOATING_ACTION_CLEARANCE = sizes.button + 2 * spacing.lg;
+const FLOATING_ACTION_INSET = sizes.button + 2 * spacing.lg;
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 /** The frame of a route: header, content and sticky `footer`, clear of system bars and keyboard. */
@@ -31,8 +31,8 @@ export const Screen = ({
   const insets = isNested ? NO_INSETS : safeAreaInsets;
   const bottomInset = isTab ? 0 : insets.bottom;
   const isBackVisible = hasBack ?? (Boolean(onBack) || (canGoBack && !isDetailPane));
-  const bottomClearance = floatingAction ? FLOATING_ACTION_CLEARANCE : 0;
-  const screen = useMemo(() => ({ bottomClearance }), [bottomClearance]);
+  const bottomContentInset = floatingAction ? FLOATING_ACTION_INSET : 0;
+  const screen = useMemo(() => ({ bottomContentInset }), [bottomContentInset]);
 
   return (
     // An edge-to-edge Android window does not resize for the keyboard, so both platforms pad.
@@ -52,7 +52,10 @@ export const Screen = ({
         <ScreenContext value={screen}>{children}</ScreenContext>
         {floatingAction || null}
         {isFocused && !isDetailPane && (
-          <FeedbackOutlet layer={FeedbackLayer.SCREEN} toastOffset={{ bottom: bottomClearance }} />
+          <FeedbackOutlet
+            layer={FeedbackLayer.SCREEN}
+            toastOffset={{ bottom: bottomContentInset }}
+          />
         )}
       </View>
       {footer ? (

@@ -34,7 +34,7 @@ const BLANK_STORE = {
 };
 
 /** For a user without a store, who may be invited staff, or removed staff with unsent bills. */
-const StaffGuidance = ({ onJoin }) => {
+const StaffJoinHint = ({ onJoin }) => {
   const { t } = useTranslation('accounts');
   const { data: unsentCount } = useAsyncQuery(useUnsentChangeCounter());
   return (
@@ -84,7 +84,7 @@ export const CreateStoreScreen = ({ navigation }) => {
       footer={<Button label={t('createStore.submit')} isBusy={isCreating} onPress={createStore} />}
     >
       <ScrollBody>
-        {isFirstStore && <StaffGuidance onJoin={() => navigation.navigate(RouteName.JOIN_STORE)} />}
+        {isFirstStore && <StaffJoinHint onJoin={() => navigation.navigate(RouteName.JOIN_STORE)} />}
         <FormFields form={form}>
           <StoreFields />
         </FormFields>

@@ -26,16 +26,16 @@ export const StockFields = ({ medicine, getScanProps }) => {
     name: ['packUnit', 'looseUnit', 'unitsPerPack', 'hasExpiry'],
   });
   const units = getEnteredUnits({ packUnit, looseUnit, unitsPerPack }, medicine);
-  const isPackSizeAsked = hasPackSize(packUnit, medicine);
+  const isPackSizeVisible = hasPackSize(packUnit, medicine);
   const isPackSizeChanged =
     medicine !== null && unitsPerPack > 0 && unitsPerPack !== medicine.unitsPerPack;
 
   return (
     <>
-      {(!medicine || isPackSizeAsked) && (
+      {(!medicine || isPackSizeVisible) && (
         <FieldRow>
           {!medicine && <PackUnitField />}
-          {isPackSizeAsked && (
+          {isPackSizeVisible && (
             <PackSizeField
               packUnit={packUnit}
               looseUnit={units.looseUnit}

@@ -13,7 +13,7 @@ export const BarcodeField = ({ medicineId, ...props }) => {
     async database => (barcode ? findMedicineByBarcode(database, barcode) : null),
     [barcode]
   );
-  const isLinkedElsewhere = linkedMedicine && linkedMedicine.id !== medicineId;
+  const isLinkedToOtherMedicine = linkedMedicine && linkedMedicine.id !== medicineId;
 
   return (
     <FormTextField
@@ -21,7 +21,9 @@ export const BarcodeField = ({ medicineId, ...props }) => {
       kind="plain"
       label={t('fields.barcode')}
       warning={
-        isLinkedElsewhere ? t('warnings.linkedBarcode', { name: linkedMedicine.name }) : undefined
+        isLinkedToOtherMedicine
+          ? t('warnings.linkedBarcode', { name: linkedMedicine.name })
+          : undefined
       }
       {...props}
     />

@@ -26,7 +26,7 @@ import { formatStock, getMedicineTags } from '../stockLabels';
 import { useAlertDate } from '../useAlertDate';
 
 import { MedicineBatches } from './MedicineBatches';
-import { MedicineFacts } from './MedicineFacts';
+import { MedicineDetails } from './MedicineDetails';
 
 const NO_VALUE = '–';
 
@@ -149,7 +149,7 @@ export const MedicinePane = ({ medicineId }) => {
               {...{ medicine, emptiedBatches, alertDate }}
               onSelect={batch => navigation.navigate(RouteName.BATCH, { batchId: batch.id })}
             />
-            <MedicineFacts
+            <MedicineDetails
               {...{ medicine, barcodes }}
               supplierName={supplier?.name}
               onEdit={openForm}

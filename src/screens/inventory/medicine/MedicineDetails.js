@@ -5,7 +5,7 @@ import { Card, SectionHeading, ValueRow } from '../../../widgets';
 import { formatBarcode } from '../stockLabels';
 
 /** The catalogue fields of `medicine` that have a value. */
-export const MedicineFacts = ({ medicine, barcodes, supplierName, onEdit }) => {
+export const MedicineDetails = ({ medicine, barcodes, supplierName, onEdit }) => {
   const { t } = useTranslation('inventory');
   const { packUnit, looseUnit, unitsPerPack, reorderLevel, reorderQty, schedule } = medicine;
   const packName = t(`common:unitNames.${packUnit}`);

@@ -25,12 +25,12 @@ const describeCountedPack = (unitsPerPack, description) => {
   if (/(?:\b|\d)(?:CAP|CAPS|CAPSULES?)\b/.test(description)) {
     return { unitsPerPack, packUnit: 'strip', looseUnit: 'capsule' };
   }
-  const isOtherGoods =
+  const isNonTabletProduct =
     !/TAB/.test(description) &&
     /(?:\b|\d)(?:PCS?|BOX|INJ|VIAL|AMP|SACHETS?|PADS?|DIAPERS?|CONDOMS?|MASKS?|RESPULES?)\b/.test(
       description
     );
-  return isOtherGoods
+  return isNonTabletProduct
     ? { unitsPerPack, packUnit: 'box', looseUnit: 'piece' }
     : { unitsPerPack, packUnit: 'strip', looseUnit: 'tablet' };
 };

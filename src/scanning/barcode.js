@@ -117,7 +117,7 @@ export const isBarcodeLike = text => {
 };
 
 /** Returns the one of a pack's `payloads` that says most: a batch, else a GTIN, else the first. */
-export const chooseFullestPayload = payloads =>
+export const chooseMostDetailedPayload = payloads =>
   payloads.find(payload => parseBarcode(payload).batchNo) ??
   payloads.find(payload => parseBarcode(payload).gtin) ??
   payloads[0];

@@ -4,7 +4,7 @@ import { createScanResult } from '../../dev/standIns/scanResults';
 import { findMedicineByBarcode } from '../../src/database/barcodes';
 import { updateBatch } from '../../src/database/stockAdjustments';
 import { RouteName } from '../../src/navigation/routeNames';
-import { SHOWING_TIMEOUT_MS } from '../../src/scanning/showings';
+import { REPEAT_TIMEOUT_MS } from '../../src/scanning/repeatFilter';
 import { addItemToBill, getSaveButton, pressButton, searchItems } from '../support/billingActions';
 import { renderOwnerApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/setUpTestServer';
@@ -65,7 +65,7 @@ describe('a barcode in billing', () => {
     await findDoneButton(33);
 
     showCodes();
-    await waitForFrames(SHOWING_TIMEOUT_MS + 100);
+    await waitForFrames(REPEAT_TIMEOUT_MS + 100);
     showCodes(EAN);
 
     expect(await findDoneButton(66)).toBeOnTheScreen();

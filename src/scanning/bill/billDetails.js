@@ -70,13 +70,13 @@ const readLeadingDate = text => {
 };
 
 /** A label's amount is the only number after it; several numbers are a row of a tax summary. */
-const readSoleAmount = text => {
+const readSingleAmount = text => {
   const match = /^(?:Rs\.?|INR|₹|-)?\s*(\d[\d,]*(?:\.\d\d)?)(?:\/-)?(?:$|\s+[A-Za-z])/i.exec(text);
   return match ? readAmountPaise(match[1]) : null;
 };
 
 const listRowAmounts = (rows, label) =>
-  rows.map(row => findLabelledValue([row], [label], readSoleAmount)).filter(Boolean);
+  rows.map(row => findLabelledValue([row], [label], readSingleAmount)).filter(Boolean);
 
 /** Digits and letters have fixed positions in a GSTIN, which undoes most misreads. */
 const readGstin = text => {
@@ -139,24 +139,24 @@ const findSupplierName = (rows, storeName) => {
  * @param {{name?: string, gstin?: string}} store The buyer, whose name and GSTIN are on the bill too.
  */
 export const readBillDetails = (words, table, store) => {
-  const headRows = groupTextRows(words.filter(word => word.y < table.top - 0.5));
-  const footRows = groupTextRows(words.filter(word => word.y > table.bottom + 0.5));
-  const supplierGstin = headRows
+  const letterheadRows = groupTextRows(words.filter(word => word.y < table.top - 0.5));
+  const footerRows = groupTextRows(words.filter(word => word.y > table.bottom + 0.5));
+  const supplierGstin = letterheadRows
     .flatMap(row => row.words)
     .sort((first, second) => first.left + first.y - second.left - second.y)
     .map(word => readGstin(word.text))
     .find(gstin => gstin && gstin !== store.gstin);
   return {
-    supplierName: findSupplierName(headRows, store.name),
+    supplierName: findSupplierName(letterheadRows, store.name),
     supplierGstin: supplierGstin && hasValidCheckCharacter(supplierGstin) ? supplierGstin : null,
-    invoiceNo: findLabelledValue(headRows, INVOICE_NO_LABELS, text =>
+    invoiceNo: findLabelledValue(letterheadRows, INVOICE_NO_LABELS, text =>
       readLeadingDate(text) ? null : readInvoiceNo(text)
     ),
-    invoiceDate: findLabelledValue(headRows, DATE_LABELS, readLeadingDate),
+    invoiceDate: findLabelledValue(letterheadRows, DATE_LABELS, readLeadingDate),
     printedTotalPaise:
-      findLabelledValue(footRows, PAYABLE_LABELS, readSoleAmount) ??
-      listRowAmounts(footRows, TOTAL_LABEL).pop() ??
+      findLabelledValue(footerRows, PAYABLE_LABELS, readSingleAmount) ??
+      listRowAmounts(footerRows, TOTAL_LABEL).pop() ??
       null,
-    printedDiscountPaise: listRowAmounts(footRows, DISCOUNT_LABEL)[0] ?? 0,
+    printedDiscountPaise: listRowAmounts(footerRows, DISCOUNT_LABEL)[0] ?? 0,
   };
 };

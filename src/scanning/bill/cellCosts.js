@@ -13,7 +13,7 @@ import {
 
 // A cost says how unlike a field's values a text is: 0 is typical and MISMATCH_COST is impossible.
 const MISMATCH_COST = 4;
-const GARBLED_COST = 2.6;
+const UNREADABLE_COST = 2.6;
 const LEGAL_TAX_BASIS_POINTS = GST_RATES.flatMap(rate => [100 * rate, 50 * rate]);
 
 const splitParts = text => text.split(' ');
@@ -22,7 +22,7 @@ const isForeignPart = part =>
   isDecimalText(part) || /^\d{6,}$/.test(part) || /^\d\d?\/\d\d$/.test(part);
 
 const getUnreadableCost = text =>
-  /^\S*\d\S*$/.test(text) ? GARBLED_COST : MISMATCH_COST * splitParts(text).length;
+  /^\S*\d\S*$/.test(text) ? UNREADABLE_COST : MISMATCH_COST * splitParts(text).length;
 
 const getNameCost = text =>
   (/[A-Za-z\u0900-\u097F]/.test(text) ? 0 : 1.5) +

@@ -56,7 +56,7 @@ export const widenNameColumn = columns =>
   });
 
 /** Adds the serial number, expiry and HSN columns that the values show and no header names. */
-export const addEvidentColumns = (headerColumns, bodyRows) => {
+export const addInferredColumns = (headerColumns, bodyRows) => {
   const numericRows = bodyRows.filter(
     row => row.words.filter(word => /\d/.test(word.text)).length >= 3
   );

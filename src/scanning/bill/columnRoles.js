@@ -31,14 +31,14 @@ const resolveField = (column, index, { columns, items }) => {
   const texts = listColumnTexts(items, column);
   const nonZeroTexts = texts.filter(text => /[1-9]/.test(text));
   if (TAX_RATE_FIELDS.includes(column.field)) {
-    const holdsRates =
+    const hasRateValues =
       getMatchRatio(items, item =>
         listItemCells(item, column).some(
           cell => /[1-9]/.test(cell.text) && isTaxRateText(cell.text)
         )
       ) >=
       nonZeroTexts.length / items.length / 2;
-    return holdsRates ? column.field : 'taxAmount';
+    return hasRateValues ? column.field : 'taxAmount';
   }
   if (SCHEME_KEYS.includes(column.key)) {
     const hasFreeColumn = columns.some(
@@ -48,10 +48,10 @@ const resolveField = (column, index, { columns, items }) => {
       items,
       columns.find(other => other.field === 'quantity')
     );
-    const holdsPercentages =
+    const hasPercentageValues =
       getMatchRatio(nonZeroTexts, text => isDecimalText(text) || text.includes('%')) > 0.5 &&
       (hasFreeColumn || !quantityTexts.some(isDecimalText));
-    return holdsPercentages ? 'schemeDiscount' : column.field;
+    return hasPercentageValues ? 'schemeDiscount' : column.field;
   }
   // In `SGST Value CGST Value Amount`, each `Value` belongs to the tax before it.
   const isFollowedByAmount = columns
@@ -127,7 +127,7 @@ const chooseFigureColumns = (items, listColumns) => {
 };
 
 /** Finds an unread header's column among the unknown ones by the look of its values. */
-const guessColumn = (items, unknownColumns, isValue) => {
+const inferColumn = (items, unknownColumns, isValue) => {
   const candidates = unknownColumns.filter(
     column =>
       getMatchRatio(items, item => isValue(getItemText(item, column), item)) >= MIN_AGREEMENT
@@ -158,7 +158,7 @@ export const assignColumnRoles = table => {
   );
   const findColumn = (field, isValue) =>
     listColumns(field)[0] ??
-    (isValue && !fields.includes(field) ? guessColumn(items, unknownColumns, isValue) : undefined);
+    (isValue && !fields.includes(field) ? inferColumn(items, unknownColumns, isValue) : undefined);
   const isAboveRate = (text, item) =>
     isDecimalText(text) && readAmountPaise(text) > readAmountPaise(getItemText(item, rate));
   return {

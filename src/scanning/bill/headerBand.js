@@ -69,7 +69,7 @@ const findSlipStart = words => {
   return (lastTableWord.right + firstSlipWord.left) / 2;
 };
 
-const growBand = (rows, seedIndex) => {
+const expandBand = (rows, seedIndex) => {
   const rightLimit = Math.min(
     findSlipStart(rows[seedIndex].words),
     Math.max(...rows[seedIndex].words.filter(word => word.header).map(word => word.right)) + 12
@@ -103,7 +103,7 @@ export const findHeaderBand = textRows => {
       : describeRow(row)
   );
   const bands = rows
-    .flatMap((row, index) => (listCoreFields([row]).length >= 2 ? [growBand(rows, index)] : []))
+    .flatMap((row, index) => (listCoreFields([row]).length >= 2 ? [expandBand(rows, index)] : []))
     .filter(band =>
       listCoreFields(band).some(field => ['name', 'batchNo', 'quantity'].includes(field))
     );

@@ -2,7 +2,7 @@ import { getCenterX, getExtent, getHorizontalGap, joinTexts } from '../geometry/
 import { findMinimum } from '../statistics';
 import {
   canJoinHeaders,
-  headsTwoColumns,
+  areSeparateHeaders,
   joinHeaderPhrases,
   MAX_PHRASE_GAP,
 } from './headerPhrases';
@@ -138,10 +138,10 @@ const isPartOfHeader = (word, column, columns, bodyRows) => {
       ? isAfterName
       : word.field === 'unknown' && (isAfterName || NAME_SUFFIX_KEYS.includes(column.key));
   }
-  return word.field === 'unknown' && !headsTwoColumns(column, word, columns, bodyRows);
+  return word.field === 'unknown' && !areSeparateHeaders(column, word, columns, bodyRows);
 };
 
-const absorbHeaderWords = (columns, bodyRows) =>
+const mergeHeaderWords = (columns, bodyRows) =>
   columns.filter(word => {
     const owners = columns.filter(column => isPartOfHeader(word, column, columns, bodyRows));
     const owner = findMinimum(owners, column => getHorizontalGap(column, word));
@@ -164,7 +164,7 @@ export const listHeaderReadings = (band, bodyRows) => {
   const stackColumns = stackPhrases(distributeGroupHeaders(phraseRows))
     .flatMap(stack => createStackColumns(stack, bandWords))
     .sort((first, second) => getCenterX(first) - getCenterX(second));
-  const columns = absorbHeaderWords(stackColumns, bodyRows).map((column, index, all) =>
+  const columns = mergeHeaderWords(stackColumns, bodyRows).map((column, index, all) =>
     all[index + 1]?.isAlternate ? { ...column, tiers: [0] } : column
   );
   const isLowerOnly = column => column.y - band.top > MIN_STACK_OFFSET && column.y === band.bottom;

@@ -36,7 +36,7 @@ export const canJoinHeaders = (parts, header, bandWords) =>
   });
 
 /** True if most rows below have one number under `first` and another under `second`. */
-export const headsTwoColumns = (first, second, headerBoxes, bodyRows) => {
+export const areSeparateHeaders = (first, second, headerBoxes, bodyRows) => {
   const findOwner = word =>
     findMinimum(
       headerBoxes,
@@ -63,9 +63,9 @@ export const joinHeaderPhrases = (row, bandWords, bodyRows) => {
       words.length === 2 &&
       words.every(word => word.header && !SUFFIX_KEYS.includes(word.header.key)) &&
       header.field !== 'name' &&
-      headsTwoColumns(words[0], words[1], bandWords, bodyRows);
+      areSeparateHeaders(words[0], words[1], bandWords, bodyRows);
     // In `Trade Disc%` over `Price`, the first word belongs with the word below it.
-    const continuesBelow = () =>
+    const isContinuedBelow = () =>
       bandWords.some(
         word =>
           word.y > words[0].y + 0.8 &&
@@ -78,7 +78,7 @@ export const joinHeaderPhrases = (row, bandWords, bodyRows) => {
     return header &&
       !isQuantityBesideFree &&
       canJoinHeaders(words, header, bandWords) &&
-      !continuesBelow() &&
+      !isContinuedBelow() &&
       !isTwoColumns()
       ? header
       : undefined;

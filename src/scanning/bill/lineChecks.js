@@ -23,10 +23,10 @@ const MAX_SHELF_LIFE_MONTHS = 66;
 // A generic's rate can be a tenth of its MRP; below that, a digit is more likely wrong.
 const MIN_RATE_TO_MRP_RATIO = 0.11;
 const MAX_WORD_OFFSET = 0.4;
-const MAX_STRAY_WORD_GAP = 2;
+const MAX_UNASSIGNED_WORD_GAP = 2;
 const MIN_OVERRUN = 1.8;
 const MAX_BATCH_LENGTH = 13;
-const MAX_FLAT_LIFT = 1;
+const MAX_FLAT_DISPLACEMENT = 1;
 
 /** Returns the cells behind each field, for the checks that apply to every field alike. */
 const collectFieldCells = ({ item, roles, textCells, isVerified }) => {
@@ -78,11 +78,12 @@ const findCellDoubt = (cell, columns) => {
 };
 
 /** True if a word that fitted no column lies in or beside `column`. */
-const hasStrayWord = (item, column) =>
+const hasUnassignedWord = (item, column) =>
   column !== undefined &&
   item.rows.some(row =>
     row.skippedWords.some(
-      word => /[A-Za-z0-9]/.test(word.text) && getHorizontalGap(word, column) < MAX_STRAY_WORD_GAP
+      word =>
+        /[A-Za-z0-9]/.test(word.text) && getHorizontalGap(word, column) < MAX_UNASSIGNED_WORD_GAP
     )
   );
 
@@ -108,7 +109,7 @@ const listValueChecks = ({ line, item, roles, textCells, isVerified }, page) => 
   const [mrpCell] = textCells.mrpPaise;
   const isAmountUnread =
     !isVerified && roles.amounts.length > 0 && line.printedAmountPaise === null;
-  const hasRivalMrp = roles.mrps.some(
+  const hasConflictingMrp = roles.mrps.some(
     column =>
       column !== mrpCell?.column &&
       column.key === mrpCell?.column?.key &&
@@ -145,7 +146,7 @@ const listValueChecks = ({ line, item, roles, textCells, isVerified }, page) => 
     [
       'mrpPaise',
       'position',
-      hasRivalMrp ||
+      hasConflictingMrp ||
         mrpCell?.column?.field === 'oldMrp' ||
         listItemCells(item, mrpCell?.column).length > 1,
     ],
@@ -158,8 +159,8 @@ const listValueChecks = ({ line, item, roles, textCells, isVerified }, page) => 
           /^\W?00\b/.test(getItemText(item, column))
         ),
     ],
-    ['freeQuantity', 'unclear', hasStrayWord(item, roles.freeQuantity)],
-    ...['name', 'batchNo'].map(field => [field, 'position', hasStrayWord(item, roles[field])]),
+    ['freeQuantity', 'unclear', hasUnassignedWord(item, roles.freeQuantity)],
+    ...['name', 'batchNo'].map(field => [field, 'position', hasUnassignedWord(item, roles[field])]),
   ];
 };
 
@@ -168,9 +169,10 @@ const listValueChecks = ({ line, item, roles, textCells, isVerified }, page) => 
  * line reveals that, but the first or last line is then left without a value.
  */
 const listShiftedFields = readings => {
-  const getLiftRange = ({ words }) =>
-    Math.max(...words.map(word => word.lift)) - Math.min(...words.map(word => word.lift));
-  if (readings.every(({ item }) => getLiftRange(item.anchorRow) < MAX_FLAT_LIFT)) {
+  const getDisplacementRange = ({ words }) =>
+    Math.max(...words.map(word => word.displacement)) -
+    Math.min(...words.map(word => word.displacement));
+  if (readings.every(({ item }) => getDisplacementRange(item.anchorRow) < MAX_FLAT_DISPLACEMENT)) {
     return [];
   }
   const outerReadings = [readings[0], readings[readings.length - 1]];
@@ -209,12 +211,12 @@ export const checkLines = (readings, columns, invoiceDate) => {
   );
   const roles = readings[0]?.roles;
   const hasQuantityCell = item => getItemCell(item, roles.quantity) !== undefined;
-  const agreesWithAmount = ({ line, isVerified }) =>
+  const isConsistentWithAmount = ({ line, isVerified }) =>
     isVerified || line.reasons.quantity?.key === 'scanning:reasons.calculated';
   const page = {
     hasDoubtfulColumns:
       roles?.amounts.length > 0
-        ? getMatchRatio(readings, agreesWithAmount) < 0.5
+        ? getMatchRatio(readings, isConsistentWithAmount) < 0.5
         : !roles?.quantity || !roles.rate,
     // A recogniser that skips one-digit quantities skips one-digit free quantities too.
     dropsLoneDigits:

@@ -29,7 +29,7 @@ export const collectTextCells = (item, roles) => {
 
 const joinCells = (cells, separator = ' ') => cells.map(cell => cell.text).join(separator) || null;
 
-const trimStrayMarks = text =>
+const trimNoiseCharacters = text =>
   text?.replace(/^[\s*#'"‘’“”:;,.!]+|[\s*#"‘“”:;,!]+$|\.{2,}$/g, '') || null;
 
 /** Under `Mfg/Exp` an item has two dates; the later is the expiry. */
@@ -42,15 +42,15 @@ const readLatestExpiry = cells =>
 
 /** Returns a ParsedLine with the fields that `collectTextCells` covers. */
 export const readLineTexts = cells => {
-  const name = trimStrayMarks(joinCells(cells.name));
+  const name = trimNoiseCharacters(joinCells(cells.name));
   const pack = joinCells(cells.pack) ?? (name && splitTrailingPack(name).pack);
   return createParsedLine({
     name,
-    manufacturer: trimStrayMarks(joinCells(cells.manufacturer)),
+    manufacturer: trimNoiseCharacters(joinCells(cells.manufacturer)),
     pack,
     unitsPerPack: parsePack(pack, name ?? '')?.unitsPerPack ?? null,
     hsn: /\d{4,8}/.exec(joinCells(cells.hsn))?.[0] ?? null,
-    batchNo: trimStrayMarks(joinCells(cells.batchNo, '')?.replace(/\s*\/$/, '')),
+    batchNo: trimNoiseCharacters(joinCells(cells.batchNo, '')?.replace(/\s*\/$/, '')),
     expiry: readLatestExpiry(cells.expiry),
     mrpPaise: readAmountPaise(cells.mrpPaise[0]?.text ?? ''),
   });

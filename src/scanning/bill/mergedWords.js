@@ -36,11 +36,11 @@ const splitTrailingDate = word => {
 };
 
 /** Splits the words whose spelling shows that they are two cells, such as `155.00118.10`. */
-export const splitEvidentMerges = (words, columns) => {
+export const splitUnambiguousMerges = (words, columns) => {
   const serialColumn = columns.find(column => column.field === 'serialNo');
   const expiryColumn = columns.find(column => column.field === 'expiry');
   // A batch number may end in a year, as `AB101/26` does, but then the row has an expiry besides.
-  const mayHoldExpiry = word =>
+  const canContainExpiry = word =>
     expiryColumn &&
     getHorizontalGap(word, expiryColumn) < -1 &&
     expiryColumn.tiers.length > 1 &&
@@ -53,7 +53,7 @@ export const splitEvidentMerges = (words, columns) => {
       /^\d{1,3}[.)]?(?=[A-Za-z]{2})/.exec(word.text)?.[0];
     return serialText
       ? [sliceWord(word, 0, serialText.length), sliceWord(word, serialText.length)]
-      : (mayHoldExpiry(word) ? splitTrailingDate(word) : [word]).flatMap(splitByPattern);
+      : (canContainExpiry(word) ? splitTrailingDate(word) : [word]).flatMap(splitByPattern);
   });
 };
 

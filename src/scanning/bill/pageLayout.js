@@ -1,4 +1,4 @@
-import { normalizeScale, removeSkew, straightenColumns, turnWords } from '../geometry/alignment';
+import { normalizeScale, removeSkew, straightenColumns, rotateWords } from '../geometry/alignment';
 import { straightenRows } from '../geometry/dewarp';
 import { groupTextRows } from '../geometry/textRows';
 import { extractMatches, getHorizontalGap, getWidth, listWords } from '../geometry/words';
@@ -51,7 +51,7 @@ export const listPageLayouts = scanResult => {
   if (words.length > MAX_WORD_COUNT) {
     throw new RangeError(`scanResult has ${words.length} words; the limit is ${MAX_WORD_COUNT}`);
   }
-  return (isSideways(words) ? [turnWords(words, 1), turnWords(words, -1)] : [words]).map(
+  return (isSideways(words) ? [rotateWords(words, 1), rotateWords(words, -1)] : [words]).map(
     straightenPage
   );
 };

@@ -2,19 +2,19 @@ import { groupTextRows } from '../geometry/textRows';
 import { findMinimum, sumValues } from '../statistics';
 import { createCellCostCache } from './cellCosts';
 import {
-  addEvidentColumns,
+  addInferredColumns,
   addUnlabelledColumns,
   measureColumns,
   widenNameColumn,
 } from './columnExtents';
 import { findHeaderBand } from './headerBand';
 import { listHeaderReadings } from './headerColumns';
-import { splitEvidentMerges, splitSpanningWords } from './mergedWords';
+import { splitUnambiguousMerges, splitSpanningWords } from './mergedWords';
 import { groupItemRows } from './tableItems';
 import { alignRows, createBodyRows, isAnchorRow, selectItemRows } from './tableRows';
 
 const SAMPLE_ROW_COUNT = 12;
-const HEADER_CLEARANCE = 0.5;
+const HEADER_MARGIN = 0.5;
 const MAX_MARGIN_WIDTH = 12;
 
 const takeSampleRows = textRows => {
@@ -38,7 +38,7 @@ export const readTable = words => {
   const headerRight = Math.max(...band.rows.flatMap(row => row.words.map(word => word.right)));
   const rightLimit = Math.min(band.slipStart, headerRight + MAX_MARGIN_WIDTH);
   const textRows = groupTextRows(
-    words.filter(word => word.y > band.bottom + HEADER_CLEARANCE && word.left < rightLimit)
+    words.filter(word => word.y > band.bottom + HEADER_MARGIN && word.left < rightLimit)
   );
   const sampleRows = takeSampleRows(textRows);
   const getCellCost = createCellCostCache();
@@ -51,10 +51,10 @@ export const readTable = words => {
   );
   const bodyRows = createBodyRows(textRows).map(row => ({
     ...row,
-    words: splitEvidentMerges(row.words, headerColumns),
+    words: splitUnambiguousMerges(row.words, headerColumns),
   }));
 
-  const evidentColumns = addEvidentColumns(
+  const inferredColumns = addInferredColumns(
     headerColumns,
     bodyRows.slice(0, sampleRows.length).filter(row => row.words.length > 0)
   );
@@ -67,7 +67,7 @@ export const readTable = words => {
     return selectItemRows(alignRows(splitRows, passColumns, getCellCost));
   };
 
-  let columns = widenNameColumn(evidentColumns);
+  let columns = widenNameColumn(inferredColumns);
   let rows = alignItems(columns);
   columns = widenNameColumn(
     addUnlabelledColumns(measureColumns(columns, rows), rows, rows.filter(isAnchorRow).length)

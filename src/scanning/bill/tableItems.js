@@ -8,17 +8,17 @@ const CENTERING_TOLERANCE = 0.7;
 const SEPARATING_GAP_RATIO = 1.18;
 
 /** True if `row` holds further figures of the item that `previousRow` began, labelled or not. */
-const continuesFigures = (previousRow, row) => {
+const isFigureContinuation = (previousRow, row) => {
   if (!previousRow || !isAnchorRow(previousRow) || row.y - previousRow.y > MAX_ROW_GAP) {
     return false;
   }
-  const isRemnant =
+  const isPartialRow =
     2 * listAnchorCells(row).length <= listAnchorCells(previousRow).length &&
     2 * row.cells.length <= previousRow.cells.length &&
     ['name', 'expiry', 'hsn'].some(field => findCell(row, field)) &&
     !findCell(row, 'serialNo') &&
     !findCell(row, 'batchNo');
-  return isRemnant || (previousRow.tier === 0 && row.tier === 1);
+  return isPartialRow || (previousRow.tier === 0 && row.tier === 1);
 };
 
 /** Returns the index of the row after the one clearly widest gap in `rows`, or -1. */
@@ -94,7 +94,7 @@ const takeAdjacentRows = rows => {
  */
 export const groupItemRows = rows => {
   const anchorIndexes = rows.flatMap((row, index) =>
-    isAnchorRow(row) && !continuesFigures(rows[index - 1], row) ? [index] : []
+    isAnchorRow(row) && !isFigureContinuation(rows[index - 1], row) ? [index] : []
   );
   const spans = anchorIndexes
     .slice(1)

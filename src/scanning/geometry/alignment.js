@@ -49,7 +49,7 @@ const measureTextHeight = words => {
 };
 
 /** Turns `words` a quarter turn: clockwise if `direction` is 1, anticlockwise if it is -1. */
-export const turnWords = (words, direction) =>
+export const rotateWords = (words, direction) =>
   words.map(word => ({
     ...word,
     left: -direction * word.y - word.height / 2,
@@ -130,8 +130,8 @@ const removeDrift = (words, getDrift) => {
 export const straightenColumns = words => {
   const extent = getExtent(words);
   const middleY = getMedian(words.map(word => word.y));
-  const getLean = word => word.y - middleY;
+  const getVerticalOffset = word => word.y - middleY;
   const getConvergence = word =>
-    (getLean(word) * 2 * (getCenterX(word) - getCenterX(extent))) / getWidth(extent);
-  return [getLean, getConvergence, getLean].reduce(removeDrift, words);
+    (getVerticalOffset(word) * 2 * (getCenterX(word) - getCenterX(extent))) / getWidth(extent);
+  return [getVerticalOffset, getConvergence, getVerticalOffset].reduce(removeDrift, words);
 };

@@ -12,7 +12,7 @@ const DISPLACEMENT_WEIGHT = 0.000001;
 
 // In character widths.
 const MAX_PAIR_DISTANCE = 45;
-const REACH_STEP = 9;
+const RADIUS_STEP = 9;
 // In text heights.
 const GROWTH_RESIDUAL_SCALE = 0.4;
 const FINAL_RESIDUAL_SCALES = [0.3, 0.22];
@@ -97,10 +97,10 @@ const createSmoothnessEquations = () =>
 
 /** A cell centred between two text rows is about as close to the one as to the other. */
 const isAmbiguousPair = (node, other) => {
-  const rivalOffset = 2.2 * Math.abs(node.y - other.y);
+  const ambiguityOffset = 2.2 * Math.abs(node.y - other.y);
   return (
-    node.stackedNodes.some(rival => Math.abs(rival.y - other.y) < rivalOffset) ||
-    other.stackedNodes.some(rival => Math.abs(rival.y - node.y) < rivalOffset)
+    node.stackedNodes.some(stackedNode => Math.abs(stackedNode.y - other.y) < ambiguityOffset) ||
+    other.stackedNodes.some(stackedNode => Math.abs(stackedNode.y - node.y) < ambiguityOffset)
   );
 };
 
@@ -111,11 +111,11 @@ const isSameLine = (node, other) =>
   Math.abs(other.y - node.y) < 2 * MAX_PAIR_OFFSET;
 
 /** Returns equations that level `node` with its nearest neighbours on the right. */
-const createPairEquations = (node, isReached, residualScale) => {
+const createPairEquations = (node, isWithinRadius, residualScale) => {
   const isPair = other =>
     isSameLine(node, other) ||
-    (isReached(node) &&
-      isReached(other) &&
+    (isWithinRadius(node) &&
+      isWithinRadius(other) &&
       Math.abs(other.y - node.y) < MAX_PAIR_OFFSET &&
       !isAmbiguousPair(node, other));
   return node.rightNodes
@@ -141,14 +141,16 @@ const findLevelX = nodes => {
     const other = node.rightNodes.find(
       candidate => Math.abs(candidate.y - node.y) < MAX_PAIR_OFFSET
     );
-    return other && other.x - node.x < 2 * REACH_STEP && Math.abs(other.y - node.y) < 0.15
+    return other && other.x - node.x < 2 * RADIUS_STEP && Math.abs(other.y - node.y) < 0.15
       ? [(node.x + other.x) / 2]
       : [];
   });
   const samples = levelXs.filter((x, index) => index % Math.ceil(levelXs.length / 50) === 0);
   return (
-    findMaximum(samples, x => levelXs.filter(otherX => Math.abs(otherX - x) < REACH_STEP).length) ??
-    nodes[0].x
+    findMaximum(
+      samples,
+      x => levelXs.filter(otherX => Math.abs(otherX - x) < RADIUS_STEP).length
+    ) ?? nodes[0].x
   );
 };
 
@@ -157,16 +159,16 @@ const findLevelX = nodes => {
  * steep part of the page a word's nearest neighbour is in another row, so the fit starts where the
  * page is level and grows outwards, each step extrapolating the slope of the last.
  *
- * @returns {object[]} Each word with `lift`, the distance that it moved.
+ * @returns {object[]} Each word with `displacement`, the distance that it moved.
  */
 export const straightenRows = words => {
   const nodes = createNodes(words);
   const smoothnessEquations = createSmoothnessEquations();
   const levelX = findLevelX(nodes);
-  const fitWithin = (reach, residualScale) => {
-    const isReached = node => Math.abs(node.x - levelX) <= reach;
+  const fitWithinRadius = (radius, residualScale) => {
+    const isWithinRadius = node => Math.abs(node.x - levelX) <= radius;
     const pairEquations = nodes.flatMap(node =>
-      createPairEquations(node, isReached, residualScale)
+      createPairEquations(node, isWithinRadius, residualScale)
     );
     const knots = solveLeastSquares([...smoothnessEquations, ...pairEquations], KNOT_COUNT);
     nodes.forEach(node => {
@@ -174,11 +176,11 @@ export const straightenRows = words => {
       node.y = node.word.y - sumValues(terms.map(term => knots[term[0]] * term[1]));
     });
   };
-  const fullReach = Math.max(...nodes.map(node => Math.abs(node.x - levelX)));
-  const stepCount = Math.min(Math.ceil(fullReach / REACH_STEP), KNOT_COLUMN_COUNT);
+  const maxRadius = Math.max(...nodes.map(node => Math.abs(node.x - levelX)));
+  const stepCount = Math.min(Math.ceil(maxRadius / RADIUS_STEP), KNOT_COLUMN_COUNT);
   for (let step = 1; step <= stepCount; step += 1) {
-    fitWithin((fullReach * step) / stepCount, GROWTH_RESIDUAL_SCALE);
+    fitWithinRadius((maxRadius * step) / stepCount, GROWTH_RESIDUAL_SCALE);
   }
-  FINAL_RESIDUAL_SCALES.forEach(residualScale => fitWithin(Infinity, residualScale));
-  return nodes.map(node => ({ ...node.word, y: node.y, lift: node.word.y - node.y }));
+  FINAL_RESIDUAL_SCALES.forEach(residualScale => fitWithinRadius(Infinity, residualScale));
+  return nodes.map(node => ({ ...node.word, y: node.y, displacement: node.word.y - node.y }));
 };

@@ -6,17 +6,17 @@ const MAX_NAME_CANDIDATE_COUNT = 4;
 const voteOnField = (frames, field) => {
   const readFrames = frames.filter(frame => frame[field] !== null);
   const confidentFrames = readFrames.filter(frame => !frame.lowConfidenceFields.includes(field));
-  const voters = confidentFrames.length > 0 ? confidentFrames : readFrames;
-  const groups = [...groupItems(voters, frame => frame[field]).values()];
+  const candidateFrames = confidentFrames.length > 0 ? confidentFrames : readFrames;
+  const groups = [...groupItems(candidateFrames, frame => frame[field]).values()];
   // A doubtful date may be the manufacturing date, which is the earlier one.
-  const winners = findMaximum(groups, group =>
+  const majorityFrames = findMaximum(groups, group =>
     field === 'expiry' && confidentFrames.length === 0 ? Date.parse(group[0].expiry) : group.length
   );
   return {
-    value: winners?.[0][field] ?? null,
+    value: majorityFrames?.[0][field] ?? null,
     isDoubtful:
-      winners !== undefined &&
-      (confidentFrames.length === 0 || 3 * winners.length <= 2 * voters.length),
+      majorityFrames !== undefined &&
+      (confidentFrames.length === 0 || 3 * majorityFrames.length <= 2 * candidateFrames.length),
   };
 };
 

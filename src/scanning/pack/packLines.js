@@ -37,7 +37,7 @@ const createLine = recognizedWords => {
   };
 };
 
-const continuesLine = (line, nextLine) =>
+const isLineContinuation = (line, nextLine) =>
   !line.isTransposed &&
   !nextLine.isTransposed &&
   Math.abs(line.y - nextLine.y) < 0.4 * line.height &&
@@ -51,7 +51,7 @@ export const listPackLines = scanResult => {
     .map(createLine)
     .sort((first, second) => first.left - second.left)
     .forEach(line => {
-      const index = lines.findIndex(previousLine => continuesLine(previousLine, line));
+      const index = lines.findIndex(previousLine => isLineContinuation(previousLine, line));
       if (index < 0) {
         lines.push(line);
       } else {

@@ -2,22 +2,22 @@ import { useRef, useState } from 'react';
 
 import { findMedicineByBarcode } from '../../../database/barcodes';
 import { useStoreContext } from '../../../hooks/useStoreContext';
-import { chooseFullestPayload, getBarcodeKey, parseBarcode } from '../../../scanning/barcode';
-import { createShowingFilter } from '../../../scanning/showings';
+import { chooseMostDetailedPayload, getBarcodeKey, parseBarcode } from '../../../scanning/barcode';
+import { createRepeatFilter } from '../../../scanning/repeatFilter';
 import { groupItems } from '../../../scanning/statistics';
 import { useServices } from '../../../services';
 import { useStableHandler } from '../camera/useStableHandler';
 
 const createScan = payloads => {
-  const payload = chooseFullestPayload(payloads);
+  const payload = chooseMostDetailedPayload(payloads);
   return { ...parseBarcode(payload), barcode: getBarcodeKey(payload) };
 };
 
-/** Returns the camera's `onCodes`, which sells each pack through `sale` once per showing. */
+/** Returns the camera's `onCodes`, which sells each pack through `sale` once per appearance. */
 export const useContinuousScan = sale => {
   const { database } = useStoreContext();
   const { clock } = useServices();
-  const [filterNewKeys] = useState(createShowingFilter);
+  const [filterNewKeys] = useState(createRepeatFilter);
   const queueRef = useRef(Promise.resolve());
 
   const sellFrame = useStableHandler(async (payloads, newKeys) => {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { identifyPack } from '../../../database/scanLookup';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
 import { useToday } from '../../../hooks/useToday';
-import { chooseFullestPayload, getBarcodeKey, parseBarcode } from '../../../scanning/barcode';
+import { chooseMostDetailedPayload, getBarcodeKey, parseBarcode } from '../../../scanning/barcode';
 import { mergePackFrames } from '../../../scanning/pack/mergeFrames';
 import { PACK_FIELDS, parsePackText } from '../../../scanning/pack/parsePackText';
 import { useServices } from '../../../services';
@@ -16,14 +16,14 @@ const hasAnyField = pack => PACK_FIELDS.some(field => pack[field] !== null);
 
 /** A second GTIN means another pack; any other code is a second code on the same pack. */
 const addCodes = (scan, payloads) => {
-  const newPayload = chooseFullestPayload(payloads);
+  const newPayload = chooseMostDetailedPayload(payloads);
   const [gtin, newGtin] = [scan.payload ?? '', newPayload].map(
     payload => parseBarcode(payload).gtin
   );
   if (gtin && newGtin && gtin !== newGtin) {
     return { frames: [], payload: newPayload };
   }
-  const payload = chooseFullestPayload([scan.payload, newPayload].filter(Boolean));
+  const payload = chooseMostDetailedPayload([scan.payload, newPayload].filter(Boolean));
   return payload === scan.payload ? scan : { ...scan, payload };
 };
 

@@ -12,7 +12,7 @@ export const findMedicineByBarcode = async (database, payload) =>
     [getBarcodeKey(payload)]
   )) ?? null;
 
-export const listBarcodes = (database, medicineId) =>
+export const listBarcodes = (database, { medicineId }) =>
   database.all('SELECT * FROM barcodes WHERE medicineId = ? AND archivedAt IS NULL ORDER BY code', [
     medicineId,
   ]);

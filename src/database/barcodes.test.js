@@ -21,7 +21,7 @@ test('linking a code again moves it to the other medicine', async () => {
   const other = await addTestStock(context, { name: 'Cofril Syrup' });
   await linkBarcode(context, { medicineId: other.medicineId, payload: EAN });
   expect((await findMedicineByBarcode(context.database, EAN)).id).toBe(other.medicineId);
-  expect(await listBarcodes(context.database, medicineId)).toEqual([]);
+  expect(await listBarcodes(context.database, { medicineId })).toEqual([]);
 });
 
 test('an unlinked code finds nothing', async () => {

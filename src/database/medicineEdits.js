@@ -30,7 +30,7 @@ export const prepareMedicineRows = async (tx, { id, ...fields }) => {
 
 /** Returns the `barcodes` rows that leave a medicine with exactly `codes`. */
 const prepareBarcodeRows = async (write, { storeId, medicineId, codes }) => {
-  const storedRows = await listBarcodes(write.tx, medicineId);
+  const storedRows = await listBarcodes(write.tx, { medicineId });
   const expectedRows = codes.map(code => createBarcodeRow(storeId, medicineId, code));
   const isAbsentFrom = rows => row => !rows.some(({ code }) => code === row.code);
   return [

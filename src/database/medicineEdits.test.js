@@ -32,7 +32,7 @@ test('the given barcodes replace the stored ones', async () => {
 
   await saveMedicine(context, { id: medicineId, barcodes: ['NEW-1'] });
 
-  expect(await listBarcodes(context.database, medicineId)).toMatchObject([{ code: 'NEW-1' }]);
+  expect(await listBarcodes(context.database, { medicineId })).toMatchObject([{ code: 'NEW-1' }]);
 });
 
 test('a bulk edit is sent in changes of at most 500 rows', async () => {

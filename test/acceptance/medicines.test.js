@@ -33,7 +33,9 @@ describe('Medicine', () => {
     await screen.findByText('Saved');
     await app.waitForSync();
     expect(await readMedicine()).toMatchObject({ rack: 'C-4', manufacturer: 'Arka Labs' });
-    expect(await listBarcodes(app.context.database, medicineId)).toMatchObject([{ code: 'NEW-1' }]);
+    expect(await listBarcodes(app.context.database, { medicineId })).toMatchObject([
+      { code: 'NEW-1' },
+    ]);
   });
 
   test('archives after a question that names the stock', async () => {

@@ -15,7 +15,7 @@ export const MedicineFormScreen = ({ route }) => {
   const query = useLiveQuery(
     async database => {
       const medicine = await getStockedMedicine(database, { medicineId, today });
-      const barcodes = await listBarcodes(database, medicineId);
+      const barcodes = await listBarcodes(database, { medicineId });
       return medicine && { medicine, barcodes: barcodes.map(({ code }) => code) };
     },
     [medicineId, today]

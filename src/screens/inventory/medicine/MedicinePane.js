@@ -36,7 +36,7 @@ const getMedicineDetail = async (database, { medicineId, today }) => {
     medicine && {
       medicine,
       emptiedBatches: await listEmptiedBatches(database, { medicine, today }),
-      barcodes: await listBarcodes(database, medicineId),
+      barcodes: await listBarcodes(database, { medicineId }),
       supplier: await getRow(database, 'suppliers', medicine.preferredSupplierId),
     }
   );

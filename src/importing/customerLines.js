@@ -3,7 +3,7 @@ import { normalizePhone } from '../domain/phone';
 import { parseBasisPoints } from '../parsing/numbers';
 
 import { parseMoneyText } from './itemLines';
-import { flagUnreadableTexts, parseCell } from './records';
+import { flagUnreadableTexts, parseFieldText } from './records';
 
 const MAX_NAME_LENGTH = 200;
 const MAX_ADDRESS_LENGTH = 500;
@@ -31,7 +31,7 @@ const parseGstin = text => {
 /** Parses one row of a customer list. Negative `duesPaise` is an advance. */
 export const parseCustomerLine = texts => {
   const unreadableTexts = {};
-  const parseField = (field, text, parse) => parseCell(unreadableTexts, field, text, parse);
+  const parseField = (field, text, parse) => parseFieldText(unreadableTexts, field, text, parse);
   const balancePaise = parseField('duesPaise', texts.dues, parseBalance) ?? 0;
   const advancePaise = parseField('duesPaise', texts.advance, parseBalance) ?? 0;
   const sideSign = /^CR/i.test(texts.balanceSide ?? '') && balancePaise > 0 ? -1 : 1;

@@ -6,7 +6,7 @@ import { createParsedLine } from '../parsing/parsedBill';
 
 import { normalizeDateText, normalizeNumberText } from './cells';
 import { memoize } from './memoize';
-import { parseCell, withNumberSpellings } from './records';
+import { parseFieldText, withNumberSpellings } from './records';
 
 // What a spreadsheet leaves of a batch number that it took for a number or a date.
 const CONVERTED_BATCH_PATTERN = /^\d(?:\.\d+)?E\+\d+$|^20\d\d-\d\d-\d\d$/;
@@ -74,7 +74,7 @@ const parseRowGstRate = texts => {
  * @returns {import('../parsing/parsedBill').ParsedLine}
  */
 export const parseItemLine = (texts, { dateOrder, unitsPerPack, unreadableTexts }) => {
-  const parseField = (field, text, parse) => parseCell(unreadableTexts, field, text, parse);
+  const parseField = (field, text, parse) => parseFieldText(unreadableTexts, field, text, parse);
   const batchNo = normalizeBatchNo(texts.batchNo ?? '');
   if (CONVERTED_BATCH_PATTERN.test(batchNo) || batchNo.includes(UNDECODED_CHARACTER)) {
     unreadableTexts.batchNo = batchNo;

@@ -3,7 +3,7 @@ import { checkLineArithmetic } from '../parsing/lineArithmetic';
 import { compoundDiscounts, parseBasisPoints, parseDecimal } from '../parsing/numbers';
 
 import { GST_FIELDS, findPackUnits, parseItemLine, parseMoneyText } from './itemLines';
-import { flagUnreadableTexts, parseCell, withNumberSpellings } from './records';
+import { flagUnreadableTexts, parseFieldText, withNumberSpellings } from './records';
 
 const parseFreeQuantity = text => {
   const quantity = withNumberSpellings(parseDecimal)(text);
@@ -14,7 +14,12 @@ const parseFreeQuantity = text => {
 const parseDiscount = (texts, line, unreadableTexts) => {
   const basisPoints = compoundDiscounts(
     [texts.schemeDiscount, texts.discount].map(text =>
-      parseCell(unreadableTexts, 'discountBasisPoints', text, withNumberSpellings(parseBasisPoints))
+      parseFieldText(
+        unreadableTexts,
+        'discountBasisPoints',
+        text,
+        withNumberSpellings(parseBasisPoints)
+      )
     )
   );
   const share = parseMoneyText(texts.discountAmount ?? '') / (line.quantity * line.ratePaise);
@@ -34,7 +39,7 @@ export const parsePurchaseLine = (texts, dateOrder) => {
   if (line.quantity < 0) {
     unreadableTexts.quantity = texts.quantity;
   }
-  const freeQuantity = parseCell(
+  const freeQuantity = parseFieldText(
     unreadableTexts,
     'freeQuantity',
     texts.freeQuantity,

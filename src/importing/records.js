@@ -23,7 +23,7 @@ const TOTAL_PATTERN =
  * Returns `parse(text)` for the cell of `field`, or null if the cell is blank. Text that `parse`
  * rejects is added to `unreadableTexts`.
  */
-export const parseCell = (unreadableTexts, field, text, parse) => {
+export const parseFieldText = (unreadableTexts, field, text, parse) => {
   const value = text ? parse(text) : null;
   if (text && value === null) {
     unreadableTexts[field] = text;

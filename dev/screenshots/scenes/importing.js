@@ -23,7 +23,7 @@ const LONG_STOCK_FILE = createPickedFile(
   encodeWorkbook({
     Stock: [
       ['Item', 'Batch', 'Exp', 'Qty', 'MRP'],
-      ...Array.from({ length: 5000 }, (_, index) => [`Item ${index}`, 'B1', '03/68', 4, 25]),
+      ...Array.from({ length: 20_000 }, (_, index) => [`Item ${index}`, 'B1', '03/68', 4, 25]),
     ],
   })
 );
@@ -94,7 +94,6 @@ export const scenes = [
     async ({ press, waitForText }) => {
       await press('Choose file');
       await press('See the preview');
-      await press(/^Import \d/);
       await waitForText(/^[1-9]\d%$/);
     }
   ),

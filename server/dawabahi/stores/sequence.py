@@ -1,9 +1,16 @@
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, update
 from sqlalchemy.orm import Session
 
 from dawabahi.stores.models import StoreCounters
+
+NEXT_SEQUENCE_UPDATE = (
+    update(StoreCounters)
+    .where(StoreCounters.store_id == bindparam("locked_store_id"))
+    .values(sequence=StoreCounters.sequence + 1)
+    .returning(StoreCounters.sequence)
+)
 
 
 def take_next_sequence(session: Session, store_id: UUID) -> int:
@@ -11,10 +18,6 @@ def take_next_sequence(session: Session, store_id: UUID) -> int:
 
     The lock makes sequence numbers become visible in order, so a pull cannot skip a row.
     """
-    statement = (
-        update(StoreCounters)
-        .where(StoreCounters.store_id == store_id)
-        .values(sequence=StoreCounters.sequence + 1)
-        .returning(StoreCounters.sequence)
-    )
-    return session.connection().execute(statement).scalar_one()
+    parameters = {"locked_store_id": store_id}
+    sequence: int = session.connection().execute(NEXT_SEQUENCE_UPDATE, parameters).scalar_one()
+    return sequence

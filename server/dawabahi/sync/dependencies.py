@@ -3,7 +3,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Query
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 
 from dawabahi.core.clock import get_current_instant
 from dawabahi.core.database import DatabaseSession
@@ -13,6 +13,16 @@ from dawabahi.stores.models import Device, Member, StoreCounters
 
 # `Device.last_synced_at` is written at most this often, so that most pulls write nothing.
 LAST_SYNC_RESOLUTION_MS = 30_000
+
+IS_DEVICE = (Device.store_id == bindparam("device_store_id")) & (
+    Device.id == bindparam("device_id")
+)
+REGISTRATION_QUERY = (
+    select(StoreCounters.sync_epoch, StoreCounters.sequence, Device.last_synced_at)
+    .join(Device)
+    .where(IS_DEVICE, Device.removed_at.is_(None))
+)
+LAST_SYNC_UPDATE = update(Device).where(IS_DEVICE)
 
 
 @dataclass(frozen=True)
@@ -29,13 +39,8 @@ def resolve_sync_scope(
     epoch: UUID,
 ) -> SyncScope:
     """Answer 409 if the device must register again before it syncs."""
-    is_device = (Device.store_id == member.store_id) & (Device.id == device_id)
-    statement = (
-        select(StoreCounters.sync_epoch, StoreCounters.sequence, Device.last_synced_at)
-        .join(Device)
-        .where(is_device, Device.removed_at.is_(None))
-    )
-    registration = session.execute(statement).one_or_none()
+    parameters = {"device_store_id": member.store_id, "device_id": device_id}
+    registration = session.connection().execute(REGISTRATION_QUERY, parameters).one_or_none()
     if registration is None:
         raise ApiError(409, "unknown_device", f"Device {device_id} is not registered")
     current_epoch, latest_sequence, last_synced_at = registration
@@ -44,7 +49,7 @@ def resolve_sync_scope(
 
     now = get_current_instant()
     if now - (last_synced_at or 0) > LAST_SYNC_RESOLUTION_MS:
-        session.execute(update(Device).where(is_device).values(last_synced_at=now))
+        session.connection().execute(LAST_SYNC_UPDATE, parameters | {"last_synced_at": now})
         # Releases the device's row before a push locks the store, which avoids a deadlock.
         session.commit()
     return SyncScope(member, device_id, latest_sequence)

@@ -167,8 +167,11 @@ def read_current_page(
         "until": latest_sequence,
         "history_boundary": history_boundary,
     }
-    page_end = connection.scalar(CURRENT_PAGE_END_QUERY, parameters | {"row_limit": row_limit})
-    until = page_end or latest_sequence
+    until = latest_sequence
+    # The usual pull is one push behind, and a page never divides a push.
+    if latest_sequence - since > 1:
+        page_end = connection.scalar(CURRENT_PAGE_END_QUERY, parameters | {"row_limit": row_limit})
+        until = page_end or latest_sequence
     latest_sequence, json_members = connection.execute(
         CURRENT_ROWS_QUERY, parameters | {"until": until}
     ).one()

@@ -31,28 +31,35 @@ def _can_create(row: Row) -> bool:
     return isinstance(row, NewRow)
 
 
-def _group_ids_by_table(keys: Iterable[RecordKey]) -> dict[str, set[UUID]]:
-    ids_by_table: dict[str, set[UUID]] = defaultdict(set)
+def _group_ids_by_table(keys: Iterable[RecordKey]) -> dict[str, list[UUID]]:
+    ids_by_table: dict[str, list[UUID]] = defaultdict(list)
     for table_name, record_id in keys:
-        ids_by_table[table_name].add(record_id)
+        ids_by_table[table_name].append(record_id)
     return ids_by_table
 
 
 class KnownRecords:
-    """The records that a batch of changes names, loaded with one query per table."""
+    """The records that a batch of changes names, loaded with at most two queries per table."""
 
     def __init__(self, writer: StoreWriter, changes: list[ValidChange]) -> None:
         self._writer = writer
         self._connection = writer.connection
         self._store_id = writer.store_id
-        named_keys = {
+        written_keys = {
             get_record_key(row)
             for change in changes
             for row in change.rows
             if not isinstance(row, NewRow) or row.on_conflict == "refuse"
-        }.union(*(change.references for change in changes))
-        self.stored_versions = dict(self._load_versions(named_keys))
-        self._existing_keys = set(self.stored_versions)
+        }
+        referenced_keys = set[RecordKey]().union(*(change.references for change in changes))
+        self.stored_versions = dict(self._load_versions(written_keys))
+        self._missing_keys = written_keys.difference(self.stored_versions)
+        self._missing_keys.update(self._find_missing_keys(referenced_keys - written_keys))
+
+    def _find_missing_keys(self, keys: set[RecordKey]) -> Iterator[RecordKey]:
+        for table_name, ids in _group_ids_by_table(keys).items():
+            for record_id in self._writer.find_missing_ids(metadata.tables[table_name], ids):
+                yield table_name, record_id
 
     def _load_versions(self, keys: set[RecordKey]) -> Iterator[tuple[RecordKey, EditVersion]]:
         for table_name, ids in _group_ids_by_table(keys).items():
@@ -85,23 +92,23 @@ class KnownRecords:
     def admit_change(self, change: ValidChange) -> None:
         """Raise `ChangeError` unless the change can be written after those admitted before it."""
         created_keys: set[RecordKey] = set()
-        needed_keys = set(change.references)
+        needed_keys = change.references & self._missing_keys
         for row in change.rows:
             if isinstance(row, LedgerRow):
                 continue
             row.check_records(self._connection, self._store_id, change.author_id)
             key = get_record_key(row)
-            if key in self._existing_keys:
+            if key not in self._missing_keys:
                 self._check_existing_row(change, row)
             elif not _can_create(row):
                 needed_keys.add(key)
             else:
                 created_keys.add(key)
 
-        if missing_keys := needed_keys - created_keys - self._existing_keys:
+        if missing_keys := needed_keys - created_keys:
             table_name, record_id = min(missing_keys)
             if self._is_in_other_store((table_name, record_id)):
                 detail = f"{table_name} {record_id} does not belong to store {self._store_id}"
                 raise ChangeError(403, "other_store", detail)
             raise ChangeError(None, "missing_reference", f"{table_name} {record_id} is not stored")
-        self._existing_keys |= created_keys
+        self._missing_keys -= created_keys

@@ -40,6 +40,8 @@ from dawabahi.core.models import JsonObject
 STORE_ID_PARAMETER = bindparam("target_store_id", type_=Uuid)
 SEQUENCE_PARAMETER = bindparam("new_sequence", type_=BigInteger)
 JSON_PARAMETER = cast(bindparam("json_rows", type_=Text), JSON)
+ID_LIST = func.json_array_elements_text(JSON_PARAMETER).table_valued("value").render_derived()
+LISTED_ID = cast(ID_LIST.c.value, Uuid)
 STATEMENT_CACHE_SIZE = 512
 
 
@@ -104,12 +106,19 @@ def _build_update(table: Table, column_names: tuple[str, ...], is_increment: boo
 
 @lru_cache(STATEMENT_CACHE_SIZE)
 def _build_lookup(table: Table, column_names: tuple[str, ...]) -> Executable:
-    """Select each stored id's ordinal number, since parsing the id takes longer than the query."""
-    ids = func.json_array_elements_text(JSON_PARAMETER)
-    rows = ids.table_valued("value", with_ordinality="ordinal").render_derived()
-    stored = _select_stored_row(table, cast(rows.c.value, Uuid))
+    stored = _select_stored_row(table, LISTED_ID)
     columns = [stored.c.get(name, null()) for name in column_names]
-    return select(rows.c.ordinal, *columns).select_from(rows.join(stored, true()))
+    return select(stored.c.id, *columns).select_from(ID_LIST.join(stored, true()))
+
+
+@lru_cache(STATEMENT_CACHE_SIZE)
+def _build_missing_lookup(table: Table) -> Executable:
+    stored = _select_stored_row(table, LISTED_ID)
+    return (
+        select(LISTED_ID)
+        .select_from(ID_LIST.outerjoin(stored, true()))
+        .where(stored.c.id.is_(None))
+    )
 
 
 def _group_by_columns(
@@ -130,7 +139,7 @@ class StoreWriter:
     store_id: UUID
     sequence: int
 
-    def _bind_rows(self, rows: Sequence[JsonObject | UUID]) -> JsonObject:
+    def _bind_rows(self, rows: Collection[JsonObject | UUID]) -> JsonObject:
         return {
             "target_store_id": self.store_id,
             "new_sequence": self.sequence,
@@ -138,13 +147,14 @@ class StoreWriter:
         }
 
     def find_rows(
-        self, table: Table, ids: Iterable[UUID], *column_names: str
+        self, table: Table, ids: Collection[UUID], *column_names: str
     ) -> dict[UUID, tuple[Any, ...]]:
-        """Return `column_names` of each stored row of `ids`. A column that `table` lacks is null."""
-        id_list = list(ids)
-        statement = _build_lookup(table, column_names)
-        rows = self.connection.execute(statement, self._bind_rows(id_list)).all()
-        return {id_list[row[0] - 1]: row[1:] for row in rows}
+        """Return `column_names` of each stored row of `ids`; one that `table` lacks is null."""
+        rows = self.connection.execute(_build_lookup(table, column_names), self._bind_rows(ids))
+        return {row[0]: row[1:] for row in rows}
+
+    def find_missing_ids(self, table: Table, ids: Collection[UUID]) -> Sequence[UUID]:
+        return self.connection.scalars(_build_missing_lookup(table), self._bind_rows(ids)).all()
 
     def insert_rows(self, table: Table, rows: Iterable[JsonObject]) -> list[UUID]:
         """Insert the rows whose id is new, and return the id of each row that was skipped."""

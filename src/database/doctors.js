@@ -1,6 +1,7 @@
 import { RuleError } from '../domain/errors';
 import { createId } from '../domain/ids';
 import { runWrite } from './changes';
+import { createDirectoryCondition } from './directorySearch';
 
 const EMPTY_DOCTOR = {
   specialty: null,
@@ -18,19 +19,12 @@ export const getDoctor = async (database, { doctorId }) =>
   (await database.get('SELECT * FROM doctors WHERE id = ?', [doctorId])) ?? null;
 
 /** Returns the doctors whose name, specialty, clinic or phone contain each word of `query`. */
-export const listDoctors = (
-  database,
-  { query = '', isArchived = false, limit = -1, offset = 0 } = {}
-) => {
-  const words = query.split(/\s+/).filter(Boolean);
-  const conditions = [
-    `archivedAt IS ${isArchived ? 'NOT NULL' : 'NULL'}`,
-    ...words.map(() => `instr(${SEARCH_TEXT}, lower(?))`),
-  ];
+export const listDoctors = (database, { limit = -1, offset = 0, ...filter } = {}) => {
+  const condition = createDirectoryCondition(SEARCH_TEXT, filter);
   return database.all(
-    `SELECT * FROM doctors WHERE ${conditions.join(' AND ')}
+    `SELECT * FROM doctors WHERE ${condition.sql}
      ORDER BY ${SORT_NAME} COLLATE NOCASE, id LIMIT ? OFFSET ?`,
-    [...words, limit, offset]
+    [...condition.parameters, limit, offset]
   );
 };
 

@@ -1,6 +1,7 @@
 import { RuleError } from '../domain/errors';
 import { createId } from '../domain/ids';
 import { assertIsOwner } from '../domain/roles';
+import { createDirectoryCondition } from './directorySearch';
 
 import { runWrite } from './changes';
 import { getRow, pickChangedFields } from './rows';
@@ -29,19 +30,12 @@ export const getSupplier = (database, supplierId) =>
   database.get(`SELECT * FROM ${SUPPLIERS_WITH_BALANCE} WHERE id = ?`, [supplierId]);
 
 /** Returns the suppliers whose name, area, phone or GSTIN contain each word of `query`. */
-export const listSuppliers = (
-  database,
-  { query = '', isArchived = false, limit = -1, offset = 0 } = {}
-) => {
-  const words = query.split(/\s+/).filter(Boolean);
-  const conditions = [
-    `archivedAt IS ${isArchived ? 'NOT NULL' : 'NULL'}`,
-    ...words.map(() => `instr(${SEARCH_TEXT}, lower(?))`),
-  ];
+export const listSuppliers = (database, { limit = -1, offset = 0, ...filter } = {}) => {
+  const condition = createDirectoryCondition(SEARCH_TEXT, filter);
   return database.all(
-    `SELECT * FROM ${SUPPLIERS_WITH_BALANCE} WHERE ${conditions.join(' AND ')}
+    `SELECT * FROM ${SUPPLIERS_WITH_BALANCE} WHERE ${condition.sql}
     ORDER BY name COLLATE NOCASE, id LIMIT ? OFFSET ?`,
-    [...words, limit, offset]
+    [...condition.parameters, limit, offset]
   );
 };
 

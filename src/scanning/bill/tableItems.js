@@ -44,15 +44,15 @@ const detectFigurePosition = (rows, anchorIndexes, spans) => {
     return 'middle';
   }
   const wrappedSpans = spans.filter(span => span.length > 2);
-  const leadsByGap =
+  const hasGapWithinSpans =
     getMatchRatio(
       wrappedSpans,
       span => findSeparatingGap(span) > 0 && findSeparatingGap(span) < span.length - 1
     ) > 0.7;
-  const leadsByName =
+  const areFiguresBelowName =
     getMatchRatio(anchorIndexes, index => isUnderName(index) && !findCell(rows[index], 'name')) >
     0.5;
-  return leadsByGap || leadsByName ? 'bottom' : 'top';
+  return hasGapWithinSpans || areFiguresBelowName ? 'bottom' : 'top';
 };
 
 /**

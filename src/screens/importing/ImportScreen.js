@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RouteName } from '../../navigation/routeNames';
 import { Card, IconTile, ListRow, Screen, ScrollBody } from '../../widgets';
-import { OwnerOnlyScreen } from '../settings/OwnerOnlyScreen';
+import { OwnerOnlyScreen } from '../shared/OwnerOnlyScreen';
 
 import { ImportFlow } from './ImportFlow';
 import { ICONS_BY_KIND } from './importTexts';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OwnerOnlyScreen } from '../settings/OwnerOnlyScreen';
+import { OwnerOnlyScreen } from '../shared/OwnerOnlyScreen';
 
 import { OrderPane } from './OrderPane';
 

@@ -22,7 +22,7 @@ import {
   useConfirmDiscard,
   useToast,
 } from '../../widgets';
-import { OwnerOnlyScreen } from '../settings/OwnerOnlyScreen';
+import { OwnerOnlyScreen } from '../shared/OwnerOnlyScreen';
 import { SupplierPickerSheet } from '../suppliers/SupplierPickerSheet';
 
 import { OrderPane } from './OrderPane';

@@ -23,7 +23,7 @@ import {
   useToast,
 } from '../../widgets';
 import { HistoryBanner } from '../reports/HistoryBanner';
-import { OwnerOnlyScreen } from '../settings/OwnerOnlyScreen';
+import { OwnerOnlyScreen } from '../shared/OwnerOnlyScreen';
 
 const COVER_DAY_COUNTS = [7, 15, 30];
 

@@ -9,7 +9,7 @@ import { useToday } from '../../hooks/useToday';
 import { formatRelativeDate } from '../../localization';
 import { sizes, spacing } from '../../theme';
 import { AppText, EmptyState, FilterChips, QueryList, Screen } from '../../widgets';
-import { OwnerOnlyScreen } from '../settings/OwnerOnlyScreen';
+import { OwnerOnlyScreen } from '../shared/OwnerOnlyScreen';
 
 import { ActivityRow } from './activity/ActivityRow';
 import { HistoryBanner } from './HistoryBanner';

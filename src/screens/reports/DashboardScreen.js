@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useStoreContext } from '../../hooks/useStoreContext';
 import { Banner, FilterChips, QueryView, Screen, SearchField } from '../../widgets';
-import { OwnerOnlyScreen } from '../settings/OwnerOnlyScreen';
+import { OwnerOnlyScreen } from '../shared/OwnerOnlyScreen';
 
 import { BranchStockResults } from './dashboard/BranchStockResults';
 import { formatAge } from './dashboard/formatAge';

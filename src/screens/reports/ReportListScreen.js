@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { EmptyState, QueryList, Screen } from '../../widgets';
-import { OwnerOnlyScreen } from '../settings/OwnerOnlyScreen';
+import { OwnerOnlyScreen } from '../shared/OwnerOnlyScreen';
 
 import { HistoryBanner } from './HistoryBanner';
 import { REPORT_LISTS } from './lists/reportLists';

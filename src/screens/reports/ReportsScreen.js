@@ -7,7 +7,7 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useToday } from '../../hooks/useToday';
 import { RouteName } from '../../navigation/routeNames';
 import { IconAction, QueryView, Screen } from '../../widgets';
-import { OwnerOnlyScreen } from '../settings/OwnerOnlyScreen';
+import { OwnerOnlyScreen } from '../shared/OwnerOnlyScreen';
 
 import { ColumnsBody } from './ColumnsBody';
 import { HistoryBanner } from './HistoryBanner';

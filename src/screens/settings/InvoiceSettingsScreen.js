@@ -10,9 +10,9 @@ import { createSampleBill } from '../../printing/invoice/sampleBill';
 import { useServices } from '../../services';
 import { Button, FieldRow, Screen, ScrollBody, SegmentedControl } from '../../widgets';
 import { InvoicePreview } from '../invoices/InvoicePreview';
+import { OwnerOnlyScreen } from '../shared/OwnerOnlyScreen';
 import { InvoiceDesignPicker } from './InvoiceDesignPicker';
 import { INVOICE_DETAIL_FIELD_NAMES, InvoiceDetailFields } from './InvoiceDetailFields';
-import { OwnerOnlyScreen } from './OwnerOnlyScreen';
 import { useStoreProfileForm } from './useStoreProfileForm';
 
 const FIELD_NAMES = ['templateNo', 'font', ...INVOICE_DETAIL_FIELD_NAMES];

@@ -8,8 +8,8 @@ import { useStoredFile } from '../../hooks/useStoredFile';
 import { AppText, Button, FormFields, Screen, ScrollBody, SectionHeading } from '../../widgets';
 import { getLogoUri, LogoPicker } from '../accounts/stores/LogoPicker';
 import { StoreFields } from '../accounts/stores/StoreFields';
+import { OwnerOnlyScreen } from '../shared/OwnerOnlyScreen';
 import { BillingRuleFields } from './BillingRuleFields';
-import { OwnerOnlyScreen } from './OwnerOnlyScreen';
 import { useStoreProfileForm } from './useStoreProfileForm';
 
 const FIELD_NAMES = [

@@ -8,7 +8,7 @@ import { useToday } from '../../hooks/useToday';
 import { formatMoneyShort, joinDetails } from '../../localization';
 import { RouteName } from '../../navigation/routeNames';
 import { ListRow, QueryList, Screen, TwoPane } from '../../widgets';
-import { OwnerOnlyScreen } from '../settings/OwnerOnlyScreen';
+import { OwnerOnlyScreen } from '../shared/OwnerOnlyScreen';
 
 import { NothingToReturnState, ReturnPane } from './ReturnPane';
 import { DEFAULT_RETURN_DAY_COUNT, ReturnWindowChips } from './ReturnWindowChips';

@@ -8,7 +8,7 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useStoreContext } from '../../hooks/useStoreContext';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { Button, QueryView, Screen, ScrollBody, useToast } from '../../widgets';
-import { OwnerOnlyScreen } from '../settings/OwnerOnlyScreen';
+import { OwnerOnlyScreen } from '../shared/OwnerOnlyScreen';
 
 import { SupplierFields, getSupplierFormValues, readSupplierFormValues } from './SupplierFields';
 

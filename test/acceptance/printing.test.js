@@ -101,6 +101,17 @@ test('a failure is still reported after the counter has moved to the next bill',
   expect(await screen.findByText(/^Printer not connected\. \S+ was not printed/)).toBeOnTheScreen();
 });
 
+test('a failure is a toast while the menu is open', async () => {
+  const app = await renderPairedApp();
+  await act(async () => app.controls.update({ isPrinterReachable: false }));
+  await openInvoice(app);
+  await pressControl('Print');
+
+  await pressControl(/^More/);
+
+  expect(await screen.findByText(/^Printer not connected\. \S+ was not printed/)).toBeOnTheScreen();
+});
+
 test('a blocked Bluetooth permission links to system settings', async () => {
   const app = await renderAppWithBill({ bluetoothPermission: 'blocked' });
   await app.navigate(RouteName.PRINTER_SETTINGS);

@@ -7,7 +7,7 @@ import { usePrinter } from '../../hooks/usePrinter';
 import { useSharePdf } from '../../hooks/useSharePdf';
 import { buildInvoiceReceipt } from '../../printing/receipt/invoiceReceipt';
 import { selectSettings } from '../../slices/settings';
-import { Button, FieldRow, useToast } from '../../widgets';
+import { Button, FieldRow, useIsSheetOpen, useToast } from '../../widgets';
 import { PrintFailureSheet } from './PrintFailureSheet';
 
 /** Print and Share PDF for an `InvoiceModel`. Prints by itself after a save, if the user chose so. */
@@ -18,15 +18,18 @@ export const DocumentActions = ({ invoice, isJustSaved }) => {
   const { isPrintOnSave } = useSelector(selectSettings);
   const { shareInvoicePdf, isSharing } = useSharePdf();
   const [printError, setPrintError] = useState(null);
+  const isSheetOpen = useIsSheetOpen();
 
   const sharePdf = async () => {
     await shareInvoicePdf(invoice);
     setPrintError(null);
   };
 
-  // Retries take seconds, by which time the counter may be on the next bill.
+  // Retries take seconds, by which time the counter may be on the next bill. A menu or the
+  // share sheet may also be open by then, and iOS does not present a second modal beside it.
   const reportPrintError = error => {
-    if (navigation.isFocused()) {
+    const isCovered = isSharing || (isSheetOpen && !printError);
+    if (navigation.isFocused() && !isCovered) {
       setPrintError(error);
     } else {
       showToast(t('printer.notPrinted', { number: invoice.number }), {

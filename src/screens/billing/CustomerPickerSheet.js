@@ -17,6 +17,15 @@ export const CustomerPickerSheet = ({ onSelect, onClose }) => {
     [searchText]
   );
 
+  if (isCreating) {
+    return (
+      <NewCustomerSheet
+        searchText={searchText.trim()}
+        onCreate={onSelect}
+        onClose={() => setIsCreating(false)}
+      />
+    );
+  }
   return (
     <PickerSheet
       title={t('customer.choose')}
@@ -41,21 +50,12 @@ export const CustomerPickerSheet = ({ onSelect, onClose }) => {
         />
       )}
       footer={
-        <>
-          <Button
-            variant="outline"
-            icon="account-plus-outline"
-            label={t('customer.new')}
-            onPress={() => setIsCreating(true)}
-          />
-          {isCreating && (
-            <NewCustomerSheet
-              searchText={searchText.trim()}
-              onCreate={onSelect}
-              onClose={() => setIsCreating(false)}
-            />
-          )}
-        </>
+        <Button
+          variant="outline"
+          icon="account-plus-outline"
+          label={t('customer.new')}
+          onPress={() => setIsCreating(true)}
+        />
       }
     />
   );

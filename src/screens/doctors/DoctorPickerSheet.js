@@ -40,18 +40,17 @@ export const DoctorPickerSheet = ({ onSelect, onClose }) => {
   );
   const name = searchText.trim() || null;
 
+  if (isCreating) {
+    return <NewDoctorSheet name={name} onCreate={onSelect} onClose={() => setIsCreating(false)} />;
+  }
+
   const header = (
-    <>
-      <ListRow
-        isAction
-        icon="plus"
-        title={name ? t('addNamed', { name }) : t('add')}
-        onPress={() => setIsCreating(true)}
-      />
-      {isCreating && (
-        <NewDoctorSheet name={name} onCreate={onSelect} onClose={() => setIsCreating(false)} />
-      )}
-    </>
+    <ListRow
+      isAction
+      icon="plus"
+      title={name ? t('addNamed', { name }) : t('add')}
+      onPress={() => setIsCreating(true)}
+    />
   );
 
   return (

@@ -44,21 +44,22 @@ export const SupplierPickerSheet = ({ title, suggestion, onSelect, onClose }) =>
   );
   const name = searchText.trim() || suggestion?.name;
 
-  const header = (
-    <>
-      <ListRow
-        isAction
-        title={name ? t('addNamed', { name }) : t('add')}
-        onPress={() => setIsCreating(true)}
+  if (isCreating) {
+    return (
+      <NewSupplierSheet
+        initialFields={{ ...suggestion, name }}
+        onCreate={onSelect}
+        onClose={() => setIsCreating(false)}
       />
-      {isCreating && (
-        <NewSupplierSheet
-          initialFields={{ ...suggestion, name }}
-          onCreate={onSelect}
-          onClose={() => setIsCreating(false)}
-        />
-      )}
-    </>
+    );
+  }
+
+  const header = (
+    <ListRow
+      isAction
+      title={name ? t('addNamed', { name }) : t('add')}
+      onPress={() => setIsCreating(true)}
+    />
   );
 
   return (

@@ -8,7 +8,11 @@ import { ScrollBody } from '../layout/ScrollBody';
 import { SheetWindow } from './SheetWindow';
 import { useConfirmDiscard } from './useConfirmDiscard';
 
-/** A titled sheet above the screen. With `isDirty` it asks before it calls `onClose`. */
+/**
+ * A titled sheet above the screen. With `isDirty` it asks before it calls `onClose`. A sheet that
+ * opens over another must be its child and close before it: iOS dismisses only the upper of two
+ * modals. If one action ends both, render the second sheet in place of the first.
+ */
 export const BottomSheet = ({
   title,
   onClose,
@@ -57,7 +61,7 @@ export const BottomSheet = ({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingBottom: 2 },
-  title: { flex: 1, paddingLeft: spacing.sm },
+  title: { flex: 1, paddingLeft: spacing.sm, paddingVertical: spacing.sm },
   content: { paddingTop: spacing.xs },
   body: { flexShrink: 1 },
   tallBody: { flex: 1 },

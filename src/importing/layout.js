@@ -65,7 +65,7 @@ const listHeaderCandidates = (rows, rowIndex) => {
 };
 
 /** Without a known header, the table starts at its first widest row, for the user to map. */
-const guessHeader = rows => {
+const inferHeader = rows => {
   const cellCounts = rows.map(cells => cells.filter(isFilledCell).length);
   const rowIndex = cellCounts.findIndex(count => count > Math.max(...cellCounts) / 2);
   const cells = rows[rowIndex]?.map(cleanCell) ?? [];
@@ -94,7 +94,7 @@ const mapColumnsByContent = layout => {
  *
  * @returns {Layout}
  */
-export const detectLayout = (sheet, fileKind) => {
+const detectLayout = (sheet, fileKind) => {
   const topRows = sheet.rows.slice(0, MAX_HEADER_ROW_INDEX);
   const candidates = topRows
     .flatMap((cells, rowIndex) => listHeaderCandidates(topRows, rowIndex))
@@ -105,7 +105,7 @@ export const detectLayout = (sheet, fileKind) => {
   // A header that maps as well with the next row continues there: `Batch` above `No.`.
   const bestHeader =
     others.find(header => header.firstRowIndex === first.firstRowIndex + 1) ?? first;
-  const layout = { fileKind, sheet, ...(bestHeader ?? guessHeader(topRows)) };
+  const layout = { fileKind, sheet, ...(bestHeader ?? inferHeader(topRows)) };
   return { ...layout, columnIndexes: mapColumnsByContent(layout) };
 };
 

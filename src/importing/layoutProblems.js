@@ -14,7 +14,7 @@ export const findBlockingProblem = layout => {
   if (field) {
     return new RuleError('importing:errors.missingColumn', { field });
   }
-  const text = !layout.dateOrder && inferDateOrder(layout).doubtfulText;
+  const text = !layout.dateOrder && inferDateOrder(layout).ambiguousText;
   return text ? new RuleError('importing:errors.doubtfulDates', { text }) : null;
 };
 
@@ -22,7 +22,7 @@ const findRepeatedHeader = layout => {
   const { headers, columnIndexes, fileKind } = layout;
   const { required, main } = FIELD_GROUPS[fileKind];
   const sampleRows = listSampleRows(layout);
-  const hasRivalColumn = columnIndex =>
+  const hasConflictingColumn = columnIndex =>
     headers.some(
       (header, otherIndex) =>
         getHeaderKey(header) === getHeaderKey(headers[columnIndex]) &&
@@ -32,7 +32,7 @@ const findRepeatedHeader = layout => {
         })
     );
   const field = [...required, ...main].find(
-    name => name in columnIndexes && hasRivalColumn(columnIndexes[name])
+    name => name in columnIndexes && hasConflictingColumn(columnIndexes[name])
   );
   return field && headers[columnIndexes[field]];
 };

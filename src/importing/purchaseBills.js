@@ -82,11 +82,12 @@ const groupByInvoice = (lineRows, { sheet }) => {
 
 /** Column orders differ in where the F row has the total, so the one that adds up is preferred. */
 const readMargTexts = (outerRows, lines) => {
-  const headCells = outerRows.find(cells => hasTag(cells, 'H')) ?? [];
-  const footTexts = outerRows.find(cells => hasTag(cells, 'F'))?.map(cleanCell) ?? [];
+  const headerCells = outerRows.find(cells => hasTag(cells, 'H')) ?? [];
+  const footerTexts = outerRows.find(cells => hasTag(cells, 'F'))?.map(cleanCell) ?? [];
   return {
-    ...pickFieldTexts(headCells, MARG_INVOICE_COLUMNS),
-    invoiceTotal: footTexts.find(text => matchesTotal(lines, parseMoneyText(text))) ?? footTexts[1],
+    ...pickFieldTexts(headerCells, MARG_INVOICE_COLUMNS),
+    invoiceTotal:
+      footerTexts.find(text => matchesTotal(lines, parseMoneyText(text))) ?? footerTexts[1],
   };
 };
 

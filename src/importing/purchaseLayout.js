@@ -12,7 +12,7 @@ const LAYOUT_NAMESPACE_ID = 'c1f0a2be-5d0e-4b53-9a57-0f6f3f1f7a21';
 const MIN_HEADER_FIELD_COUNT = 4;
 const FIGURE_FIELDS = ['quantity', 'ratePaise', 'mrpPaise'];
 
-const holdsForMost = (lines, predicate) => lines.filter(predicate).length * 2 > lines.length;
+const isTrueForMajority = (lines, predicate) => lines.filter(predicate).length * 2 > lines.length;
 
 const isPlausible = line =>
   /[^\d.\s]/.test(line.name ?? '') &&
@@ -37,16 +37,18 @@ export const checkPurchaseLayout = layout => {
     ? []
     : readPurchaseBills(layout);
   const lines = bills.flatMap(bill => bill.lines);
-  if (!holdsForMost(lines, isPlausible)) {
+  if (!isTrueForMajority(lines, isPlausible)) {
     return 'failed';
   }
-  if (holdsForMost(lines, line => matchesPrintedAmount(line) || hasConsistentTax(line))) {
+  if (isTrueForMajority(lines, line => matchesPrintedAmount(line) || hasConsistentTax(line))) {
     return 'verified';
   }
   if (bills.every(bill => matchesTotal(bill.lines, bill.printedTotalPaise))) {
     return 'verified';
   }
-  return holdsForMost(lines, line => line.printedAmountPaise !== null) ? 'failed' : 'unverified';
+  return isTrueForMajority(lines, line => line.printedAmountPaise !== null)
+    ? 'failed'
+    : 'unverified';
 };
 
 /** Returns the candidate layouts of a purchase file, the best first. */

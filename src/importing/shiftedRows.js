@@ -26,8 +26,8 @@ const JOINED_TEXT_PATTERNS = Object.entries({
 const DIGIT_GROUP_PATTERN = /^0\d\d\.\d+$/;
 const MAX_JOIN_COUNT = 3;
 const FIGURE_FIELDS = ['quantity', 'ratePaise', 'mrpPaise', 'duesPaise'];
-// A reading with this many fewer values than the fullest one is still a rival to it.
-const RIVAL_VALUE_COUNT = 2;
+// A reading with this many fewer values than the most complete one still conflicts with it.
+const VALUE_COUNT_TOLERANCE = 2;
 
 const joinCells = (cells, columnIndex) => [
   ...cells.slice(0, columnIndex),
@@ -111,10 +111,10 @@ export const readShiftedRow = (cells, { columnIndexes, columnCount }, readRecord
   if (!best || (flagCount === 0 && countValues(best) < countValues(record))) {
     return record;
   }
-  const hasRival = readings.some(
+  const hasConflictingReading = readings.some(
     reading =>
-      countValues(reading) >= countValues(best) - RIVAL_VALUE_COUNT &&
+      countValues(reading) >= countValues(best) - VALUE_COUNT_TOLERANCE &&
       !hasSameFigures(reading, best)
   );
-  return hasRival ? flagShiftedRecord(record, cells) : { ...best, isRejoined: true };
+  return hasConflictingReading ? flagShiftedRecord(record, cells) : { ...best, isRejoined: true };
 };

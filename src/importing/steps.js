@@ -23,7 +23,7 @@ export const throwIfCancelled = signal => {
  *
  * @param {StepOptions} [options]
  */
-export const createStepGate = ({ signal, onProgress } = {}) => {
+export const createStepScheduler = ({ signal, onProgress } = {}) => {
   let resumedAt = Date.now();
   return async fraction => {
     if (Date.now() - resumedAt >= MAX_BUSY_MS) {

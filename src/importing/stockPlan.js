@@ -24,7 +24,7 @@ export const createBatchIdSource = storeId => {
 export const getBatchNo = line => line.batchNo?.slice(0, MAX_BATCH_NO_LENGTH) ?? '';
 
 /** Returns the note that says why the row adds no stock, or null if it adds some. */
-const findStockObstacle = ({ line, isStored }, medicine, { quantity, mrpPaise }) => {
+const findNoStockNote = ({ line, isStored }, medicine, { quantity, mrpPaise }) => {
   if (['quantity', 'expiry', 'mrpPaise'].some(field => field in line.reasons)) {
     return { key: 'stockNotAdded' };
   }
@@ -99,8 +99,8 @@ export const planStockRow = (row, today) => {
     quantity: Math.round(line.quantity * unitsPerPack),
     mrpPaise: line.mrpPaise || line.sellingPricePaise,
   };
-  const obstacle = findStockObstacle(row, medicine, figures);
-  const addedOutcome = obstacle ? 'skipped' : 'merged';
+  const noStockNote = findNoStockNote(row, medicine, figures);
+  const addedOutcome = noStockNote ? 'skipped' : 'merged';
   const mergeNote = item.storedMedicine
     ? { key: 'storedMedicine', name: medicine.name }
     : { key: 'newBatch' };
@@ -111,20 +111,24 @@ export const planStockRow = (row, today) => {
     title: item.fields.name,
     notes: [
       ...listUnreadableNotes(line),
-      ...(obstacle ? [obstacle] : listBatchNotes(row, figures, today)),
+      ...(noStockNote ? [noStockNote] : listBatchNotes(row, figures, today)),
       line.isRejoined && { key: 'rejoined' },
       isCreated && Number.isNaN(item.gstRate) && { key: 'severalGstRates' },
-      !isCreated && !obstacle && mergeNote,
+      !isCreated && !noStockNote && mergeNote,
     ].filter(Boolean),
     details: {
       batchNo: line.batchNo,
       expiry: line.expiry,
-      ...(!obstacle && { ...figures, packUnit: medicine.packUnit, looseUnit: medicine.looseUnit }),
+      ...(!noStockNote && {
+        ...figures,
+        packUnit: medicine.packUnit,
+        looseUnit: medicine.looseUnit,
+      }),
     },
-    valuePaise: obstacle ? 0 : Math.round((figures.quantity * figures.mrpPaise) / unitsPerPack),
+    valuePaise: noStockNote ? 0 : Math.round((figures.quantity * figures.mrpPaise) / unitsPerPack),
     payload: {
       ...(isCreated && { medicines: [medicine] }),
-      ...(!obstacle && createStockRows(row, medicine, figures)),
+      ...(!noStockNote && createStockRows(row, medicine, figures)),
     },
   };
 };

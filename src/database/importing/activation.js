@@ -1,8 +1,8 @@
 import { RuleError } from '../../domain/errors';
-import { createStepGate } from '../../importing/steps';
+import { createStepScheduler } from '../../importing/steps';
 import { runWrite } from '../changes';
 
-import { assertOwner } from './staging';
+import { assertCanImport } from './staging';
 
 // One change is one step of the transaction, and about 50 kB of an upload.
 const STAGED_ROWS_PER_CHANGE = 100;
@@ -68,8 +68,8 @@ const preparePayload = async (write, stagedRows) => {
  */
 export const activateImport = (context, { changeType, rowCounts }, stepOptions) =>
   runWrite(context, async write => {
-    assertOwner(context);
-    const finishStep = createStepGate(stepOptions);
+    assertCanImport(context);
+    const finishStep = createStepScheduler(stepOptions);
     const rowCount = rowCounts.created + rowCounts.merged + rowCounts.skipped;
     const { lastPosition } = await write.tx.get(
       'SELECT coalesce(max(position), 0) AS lastPosition FROM stagedImportRows'

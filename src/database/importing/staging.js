@@ -1,7 +1,7 @@
-import { RuleError } from '../../domain/errors';
 import { SUPERSEDED_GST_RATES } from '../../domain/gst';
+import { assertIsOwner } from '../../domain/roles';
 import { hasWarning } from '../../importing/importPlan';
-import { createStepGate } from '../../importing/steps';
+import { createStepScheduler } from '../../importing/steps';
 
 const PAGE_LENGTH = 500;
 const FILTER_CONDITIONS = {
@@ -22,11 +22,7 @@ const FILTER_CONDITIONS = {
  * @property {number} supersededGstCount New medicines with a withdrawn GST rate.
  */
 
-export const assertOwner = ({ user }) => {
-  if (user.role !== 'owner') {
-    throw new RuleError('importing:errors.ownerOnly');
-  }
-};
+export const assertCanImport = ({ user }) => assertIsOwner(user, 'importing:errors.ownerOnly');
 
 export const clearStagedImport = database => database.run('DELETE FROM stagedImportRows');
 
@@ -64,7 +60,7 @@ const insertPlannedRows = (database, rows) => {
  * @returns {Promise<ImportSummary>}
  */
 export const stageImport = async (context, { changeType, ...stepOptions }, planRows) => {
-  assertOwner(context);
+  assertCanImport(context);
   const summary = {
     changeType,
     rowCounts: { created: 0, merged: 0, skipped: 0, warning: 0 },
@@ -79,7 +75,7 @@ export const stageImport = async (context, { changeType, ...stepOptions }, planR
     return insertPlannedRows(context.database, rows);
   };
   await clearStagedImport(context.database);
-  await planRows({ stageRows, finishStep: createStepGate(stepOptions) });
+  await planRows({ stageRows, finishStep: createStepScheduler(stepOptions) });
   return summary;
 };
 

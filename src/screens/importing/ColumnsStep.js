@@ -20,7 +20,7 @@ export const ColumnsStep = ({ file, error, notice, actionLabel, onChange, onConf
   const { layouts, layout } = file;
   const ambiguity = useMemo(() => findAmbiguity(layouts), [layouts]);
   const problem = useMemo(() => findBlockingProblem(layout), [layout]);
-  const { doubtfulText } = useMemo(() => inferDateOrder(layout), [layout]);
+  const { ambiguousText } = useMemo(() => inferDateOrder(layout), [layout]);
   const changeLayout = nextLayout => onChange({ ...file, layout: nextLayout });
 
   return (
@@ -53,10 +53,10 @@ export const ColumnsStep = ({ file, error, notice, actionLabel, onChange, onConf
             onChange={name => changeLayout(layouts.find(({ sheet }) => sheet.name === name))}
           />
         )}
-        {doubtfulText ? (
+        {ambiguousText ? (
           <Card>
             <ChoiceField
-              label={t('columns.dateOrder', { text: doubtfulText })}
+              label={t('columns.dateOrder', { text: ambiguousText })}
               options={DATE_ORDERS.map(value => ({ value, label: t(`columns.${value}`) }))}
               value={layout.dateOrder ?? null}
               onChange={dateOrder => changeLayout({ ...layout, dateOrder })}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { hasOwnerRole } from '../../domain/roles';
 import { selectSession } from '../../slices/session';
 import { Card, EmptyState, IconTile, ListRow, Screen, ScrollBody } from '../../widgets';
 
@@ -10,7 +11,7 @@ import { Introduction } from './Introduction';
 
 const useOtherOwnedStores = () => {
   const { stores, activeStoreId } = useSelector(selectSession);
-  return stores.filter(store => store.id !== activeStoreId && store.role === 'owner');
+  return stores.filter(store => store.id !== activeStoreId && hasOwnerRole(store));
 };
 
 /** Asks which of the owner's other stores to copy the medicines from. */

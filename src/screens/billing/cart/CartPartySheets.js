@@ -1,6 +1,6 @@
 import { useCartActions } from '../../../hooks/useCart';
+import { CustomerPickerSheet } from '../../customers/CustomerPickerSheet';
 import { PrescriptionSheet } from '../../doctors/PrescriptionSheet';
-import { CustomerPickerSheet } from '../CustomerPickerSheet';
 import { useCartEnvironment } from './cartContext';
 import { useCartReview } from './useCartReview';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCartActions, useCartSelector } from '../../../hooks/useCart';
 import { colors, sizes, spacing } from '../../../theme';
 import { AppIcon, AppText, IconAction, Tag, Touchable } from '../../../widgets';
-import { getDuesTag } from '../duesTag';
+import { getDuesTag } from '../../customers/duesTag';
 import { useCartEnvironment, useOpenCartSheet } from './cartContext';
 
 /** The open cart's customer with their dues, or the way to add one. */

@@ -11,8 +11,8 @@ import {
   FormTextField,
   PickerField,
 } from '../../../widgets';
-import { CustomerPickerSheet } from '../../billing/CustomerPickerSheet';
 import { DoctorPickerSheet } from '../../doctors/DoctorPickerSheet';
+import { CustomerPickerSheet } from '../CustomerPickerSheet';
 
 /** Picks an `{id, name}` through the sheet component `sheet`. */
 const PersonField = ({ sheet: Sheet, value, onChange, ...props }) => {

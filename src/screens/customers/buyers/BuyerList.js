@@ -16,7 +16,7 @@ import {
 import { RouteName } from '../../../navigation/routeNames';
 import { colors, spacing } from '../../../theme';
 import { Button, EmptyState, ListRow, QueryList, SummaryPanel } from '../../../widgets';
-import { getDuesTag } from '../../billing/duesTag';
+import { getDuesTag } from '../duesTag';
 
 const YEARLESS_MONTH_COUNT = 6;
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { searchCustomers } from '../../database/customers';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { Button, EmptyState, ListRow, PickerSheet } from '../../widgets';
-import { NewCustomerSheet } from './NewCustomerSheet';
 import { getDuesTag } from './duesTag';
+import { NewCustomerSheet } from './NewCustomerSheet';
 
 /** Searches customers, or creates one. `onSelect` receives a `customers` row. Open while mounted. */
 export const CustomerPickerSheet = ({ onSelect, onClose }) => {

@@ -13,7 +13,7 @@ import {
   FormPhoneField,
   FormTextField,
 } from '../../widgets';
-import { useDuplicatePhoneWarning } from '../customers/useDuplicatePhoneWarning';
+import { useDuplicatePhoneWarning } from './useDuplicatePhoneWarning';
 
 const PHONE_LIKE_PATTERN = /^[\d+][\d\s-]*$/;
 

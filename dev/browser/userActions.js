@@ -37,7 +37,10 @@ export const createUserActions = page => {
   const getByControlName = (scope, name, exact) =>
     combineLocators(CONTROL_ROLES.map(role => scope.getByRole(role, { name, exact })));
 
+  const findText = (text, options) => filterExposed(page.getByText(text, options));
+
   return {
+    findText,
     async press(name) {
       const element = await findElement(scope => [
         getByControlName(scope, name, true),
@@ -55,8 +58,10 @@ export const createUserActions = page => {
           )
         )
       );
+      // Unlike a click, `fill` does not wait for a closing sheet, whose focus trap would take the text.
+      await element.click({ trial: true });
       await element.fill(text);
     },
-    waitForText: (text, options) => filterExposed(page.getByText(text)).first().waitFor(options),
+    waitForText: (text, options) => findText(text).first().waitFor(options),
   };
 };

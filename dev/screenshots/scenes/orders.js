@@ -47,7 +47,7 @@ export const scenes = [
       await navigate(RouteName.ORDERS);
       await press('Received');
       await press(/^Lotus Distributors.*Received/);
-      await waitForText('Came');
+      await waitForText('Delivered');
     },
   },
   {

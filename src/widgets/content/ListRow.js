@@ -6,6 +6,9 @@ import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { Tag } from './Tag';
 
+// A medicine's strength and form come last in its name, so a title is rarely cut.
+const MAX_TITLE_LINE_COUNT = 4;
+
 const isPresent = text => Boolean(text) || text === 0;
 
 const RowFigures = ({ value, valueColor, valueCaption, tag }) =>
@@ -53,7 +56,11 @@ export const ListRow = ({
       {leading}
       {iconName ? <AppIcon name={iconName} size={22} color={color ?? 'secondaryText'} /> : null}
       <View style={styles.texts}>
-        <AppText variant="strong" color={isMuted ? 'secondaryText' : color} numberOfLines={2}>
+        <AppText
+          variant="strong"
+          color={isMuted ? 'secondaryText' : color}
+          numberOfLines={MAX_TITLE_LINE_COUNT}
+        >
           {title}
         </AppText>
         {subtitle ? (

@@ -5,8 +5,8 @@ import { Inline } from '../layout/Inline';
 import { AppText } from './AppText';
 import { Tag } from './Tag';
 
-// A longer value, such as ₹1,23,45,678.50, does not fit a small phone's width in the large type.
-const MAX_LARGE_VALUE_LENGTH = 13;
+// A longer value, such as `12,345 strips + 14`, does not fit a small phone's width in the large type.
+const MAX_LARGE_VALUE_LENGTH = 15;
 
 /**
  * A headline `value` on the dark panel. Under it are `captions` (falsy ones are skipped), `tags`

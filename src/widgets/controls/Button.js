@@ -5,6 +5,9 @@ import { AppIcon } from '../content/AppIcon';
 import { AppText } from '../content/AppText';
 import { Touchable } from './Touchable';
 
+// A longer amount, such as ₹12,34,567, would wrap the label of a half-width button.
+const MAX_LARGE_AMOUNT_LENGTH = 7;
+
 // Values are keys of `colors`.
 const PALETTES = {
   primary: { text: 'onDark', fill: 'primary', border: 'transparent', pressed: 'primaryPressed' },
@@ -69,7 +72,10 @@ export const Button = ({
           {label}
         </AppText>
         {amount ? (
-          <AppText variant="title" color={palette.text}>
+          <AppText
+            variant={amount.length > MAX_LARGE_AMOUNT_LENGTH ? 'amount' : 'title'}
+            color={palette.text}
+          >
             {amount}
           </AppText>
         ) : null}

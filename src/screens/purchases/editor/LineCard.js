@@ -32,7 +32,7 @@ const LineTitle = ({ line, tone, onChoose, onRemove }) => {
         style={[styles.title, tone && { backgroundColor: tones[tone].background }]}
       >
         <View style={styles.names}>
-          <AppText variant="strong" numberOfLines={2}>
+          <AppText variant="strong" numberOfLines={4}>
             {name}
           </AppText>
           {isRenamed ? (

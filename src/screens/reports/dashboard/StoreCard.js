@@ -42,7 +42,7 @@ export const StoreCard = ({ store, generatedAt, now, isOpen, onPress }) => {
     <Card label={[store.name, salesText, billsText, ...tagLabels].join(', ')} onPress={onPress}>
       <Inline gap="md" align="flex-start">
         <View style={styles.texts}>
-          <AppText variant="heading" numberOfLines={2}>
+          <AppText variant="heading" numberOfLines={4}>
             {store.name}
           </AppText>
           <Inline gap="xs">

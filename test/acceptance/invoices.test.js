@@ -1,16 +1,14 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getBill } from '../../src/database/bills';
 import { updateStoreProfile } from '../../src/database/storeProfile';
 import { RouteName } from '../../src/navigation/routeNames';
 import { findUnlabelledControls } from '../support/findUnlabelledControls';
 import { returnSampleItem, sellSampleItems } from '../support/invoiceScenarios';
 import { renderOwnerApp, renderSecondDevice, renderStaffApp } from '../support/renderApp';
+import { pressControl } from '../support/screenActions';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const server = setUpTestServer();
-
-const pressControl = async (name, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, { name }));
 
 const findInvoiceHtml = async () => (await screen.findByLabelText(/^Invoice \w+-\w\w-/)).props.html;
 

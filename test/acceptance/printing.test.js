@@ -4,12 +4,10 @@ import { getBill } from '../../src/database/bills';
 import { RouteName } from '../../src/navigation/routeNames';
 import { sellSampleItems } from '../support/invoiceScenarios';
 import { renderOwnerApp } from '../support/renderApp';
+import { pressControl } from '../support/screenActions';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const server = setUpTestServer();
-
-const pressControl = async (name, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, { name }));
 
 const renderAppWithBill = controls =>
   renderOwnerApp(server, { arrange: sellSampleItems, controls });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormFields, FormPhoneField, FormTextField } from '../../widgets';
+import { FormPhoneField, FormTextField } from '../../widgets';
 
 /** Returns the values of `DoctorFields` for `doctor`, which may be partial or missing. */
 export const getDoctorFormValues = doctor => ({
@@ -12,10 +12,10 @@ export const getDoctorFormValues = doctor => ({
 });
 
 /** The fields of a doctor, for the directory's form and for adding one during a sale. */
-export const DoctorFields = ({ form }) => {
+export const DoctorFields = () => {
   const { t } = useTranslation('doctors');
   return (
-    <FormFields form={form}>
+    <>
       <FormTextField name="name" label={t('fields.name')} isRequired />
       <FormTextField name="specialty" label={t('fields.specialty')} />
       <FormTextField name="clinic" label={t('fields.clinic')} />
@@ -26,6 +26,6 @@ export const DoctorFields = ({ form }) => {
         label={t('common:labels.address')}
         hint={t('fields.addressHint')}
       />
-    </FormFields>
+    </>
   );
 };

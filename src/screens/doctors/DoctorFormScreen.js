@@ -7,7 +7,16 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useStoreContext } from '../../hooks/useStoreContext';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import { Banner, Button, QueryView, Screen, ScrollBody, useConfirm, useToast } from '../../widgets';
+import {
+  Banner,
+  Button,
+  FormFields,
+  QueryView,
+  Screen,
+  ScrollBody,
+  useConfirm,
+  useToast,
+} from '../../widgets';
 import { DoctorFields, getDoctorFormValues } from './DoctorFields';
 
 const DoctorForm = ({ doctor, navigation }) => {
@@ -58,7 +67,9 @@ const DoctorForm = ({ doctor, navigation }) => {
             onAction={restore}
           />
         )}
-        <DoctorFields form={form} />
+        <FormFields form={form}>
+          <DoctorFields />
+        </FormFields>
         {doctor?.archivedAt === null && (
           <Button
             variant="text"

@@ -3,29 +3,28 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { listDoctors, saveDoctor } from '../../database/doctors';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useStoreContext } from '../../hooks/useStoreContext';
 import { joinDetails } from '../../localization';
-import { BottomSheet, Button, EmptyState, ListRow, PickerSheet } from '../../widgets';
+import { EmptyState, ListRow, PickerSheet } from '../../widgets';
+import { FormSheet } from '../shared/FormSheet';
 import { DoctorFields, getDoctorFormValues } from './DoctorFields';
 
 const NewDoctorSheet = ({ name, onCreate, onClose }) => {
   const { t } = useTranslation('doctors');
   const context = useStoreContext();
   const form = useForm({ defaultValues: getDoctorFormValues({ name }) });
-  const [save, isSaving] = useFormSubmit(form, async values =>
-    onCreate(await saveDoctor(context, values))
-  );
+  const createDoctor = async values => onCreate(await saveDoctor(context, values));
   return (
-    <BottomSheet
+    <FormSheet
       title={t('add')}
-      isDirty={form.formState.isDirty}
+      form={form}
+      submitLabel={t('save')}
+      onSubmit={createDoctor}
       onClose={onClose}
-      footer={<Button label={t('save')} isBusy={isSaving} onPress={save} />}
     >
-      <DoctorFields form={form} />
-    </BottomSheet>
+      <DoctorFields />
+    </FormSheet>
   );
 };
 

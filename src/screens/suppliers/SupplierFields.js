@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import {
   FieldRow,
   FormChoiceField,
-  FormFields,
   FormGstinField,
   FormMoneyField,
   FormPhoneField,
@@ -29,10 +28,10 @@ export const readSupplierFormValues = ({ openingAmountPaise, openingSign, ...fie
 });
 
 /** The fields of a supplier. Without `hasDetails`, only those that a bill needs. */
-export const SupplierFields = ({ form, hasDetails, hasOpeningBalance }) => {
+export const SupplierFields = ({ hasDetails, hasOpeningBalance }) => {
   const { t } = useTranslation('suppliers');
   return (
-    <FormFields form={form}>
+    <>
       <FormTextField name="name" label={t('fields.name')} isRequired />
       <FormGstinField name="gstin" label={t('common:labels.gstin')} />
       <FieldRow>
@@ -62,6 +61,6 @@ export const SupplierFields = ({ form, hasDetails, hasOpeningBalance }) => {
           />
         </>
       )}
-    </FormFields>
+    </>
   );
 };

@@ -7,7 +7,7 @@ import { useIsOwner } from '../../hooks/useIsOwner';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useStoreContext } from '../../hooks/useStoreContext';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import { Button, QueryView, Screen, ScrollBody, useToast } from '../../widgets';
+import { Button, FormFields, QueryView, Screen, ScrollBody, useToast } from '../../widgets';
 import { OwnerOnlyScreen } from '../shared/OwnerOnlyScreen';
 
 import { SupplierFields, getSupplierFormValues, readSupplierFormValues } from './SupplierFields';
@@ -31,7 +31,9 @@ const SupplierForm = ({ supplier, navigation }) => {
       footer={<Button label={t('save')} isBusy={isSaving} onPress={save} />}
     >
       <ScrollBody>
-        <SupplierFields form={form} hasDetails hasOpeningBalance={isOwner} />
+        <FormFields form={form}>
+          <SupplierFields hasDetails hasOpeningBalance={isOwner} />
+        </FormFields>
       </ScrollBody>
     </Screen>
   );

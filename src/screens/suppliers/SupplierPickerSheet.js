@@ -3,11 +3,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { listSuppliers, saveSupplier } from '../../database/suppliers';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useStoreContext } from '../../hooks/useStoreContext';
 import { joinDetails } from '../../localization';
-import { BottomSheet, Button, EmptyState, ListRow, PickerSheet } from '../../widgets';
+import { EmptyState, ListRow, PickerSheet } from '../../widgets';
+import { FormSheet } from '../shared/FormSheet';
 
 import { SupplierFields, getSupplierFormValues, readSupplierFormValues } from './SupplierFields';
 
@@ -15,18 +15,18 @@ const NewSupplierSheet = ({ initialFields, onCreate, onClose }) => {
   const { t } = useTranslation('suppliers');
   const context = useStoreContext();
   const form = useForm({ defaultValues: getSupplierFormValues(initialFields) });
-  const [save, isSaving] = useFormSubmit(form, async values =>
-    onCreate(await saveSupplier(context, readSupplierFormValues(values)))
-  );
+  const createSupplier = async values =>
+    onCreate(await saveSupplier(context, readSupplierFormValues(values)));
   return (
-    <BottomSheet
+    <FormSheet
       title={t('add')}
-      isDirty={form.formState.isDirty}
+      form={form}
+      submitLabel={t('save')}
+      onSubmit={createSupplier}
       onClose={onClose}
-      footer={<Button label={t('save')} isBusy={isSaving} onPress={save} />}
     >
-      <SupplierFields form={form} />
-    </BottomSheet>
+      <SupplierFields />
+    </FormSheet>
   );
 };
 

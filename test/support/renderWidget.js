@@ -18,5 +18,8 @@ export const createWidgetWrapper = () => {
 /** Renders `element` without a store or a navigator. */
 export const renderWidget = element => render(element, { wrapper: createWidgetWrapper().wrapper });
 
+/** Does not await the button's handler, which may be waiting for a confirmation. */
 export const pressButton = name =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
+  act(async () => {
+    fireEvent.press(screen.getByRole('button', { name }));
+  });

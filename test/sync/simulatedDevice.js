@@ -70,7 +70,7 @@ export const createSimulatedDevice = async (apiUrl, initialAccount, options = {}
   };
 
   device.close = async () => storeFiles?.close(device.account.storeId);
-  device.synchronize = options => syncClient.synchronize(options);
+  device.synchronize = syncOptions => syncClient.synchronize(syncOptions);
   device.restart = async () => {
     await device.close();
     await launchApp();

@@ -1,11 +1,11 @@
 import { RuleError } from '../domain/errors';
 import {
-  acceptDoubts,
+  acceptWarnings,
   createDraft,
   createDraftLine,
   getPurchaseVersion,
 } from '../purchasing/draft';
-import { listLineDoubts } from '../purchasing/lineReview';
+import { listLineWarnings } from '../purchasing/lineReview';
 import {
   convertParsedBill,
   findPrintedSupplier,
@@ -36,8 +36,8 @@ const convertStoredLine = ({ batch, medicine, batchId, attachedQuantity, ...figu
     mrpPaise,
     original: { id, medicineId, batchNo, expiry, mrpPaise, unitsPerPack: batch.unitsPerPack },
   });
-  // Whoever saved the line has answered its doubts.
-  return acceptDoubts(line, listLineDoubts(line, today));
+  // The warnings of a saved line were accepted when it was saved.
+  return acceptWarnings(line, listLineWarnings(line, today));
 };
 
 export const createEditDraft = async (database, { purchaseId, today }) => {

@@ -8,8 +8,8 @@ import { searchMedicines } from './medicineSearch';
 import { listRowsById } from './rows';
 
 const NAME_PREFIX_LENGTH = 3;
-const UNCERTAIN_MATCH_KEY = 'purchases:doubts.uncertainMatch';
-const INHERITED_GST_KEY = 'purchases:doubts.inheritedGst';
+const UNCERTAIN_MATCH_KEY = 'purchases:warnings.uncertainMatch';
+const INHERITED_GST_KEY = 'purchases:warnings.inheritedGst';
 
 const getAliasId = (supplierId, printedName) =>
   deriveId(supplierId, 'itemAlias', normalizeMedicineName(printedName));

@@ -52,16 +52,16 @@ test.each([
   expect((await openBill([], fields)).supplierId).toBe(isMatch ? supplierId : null);
 });
 
-test('a name in another spelling matches without a doubt', async () => {
+test('a name in another spelling matches without a warning', async () => {
   const line = await matchLine('Amlorin 5 Tablet', { name: "AMLORIN-5MG TAB 15'S" });
   expect(line.medicine.name).toBe('Amlorin 5 Tablet');
   expect(line.reasons).toEqual({});
 });
 
-test.each(['AMLORN 5 TAB', 'ANLORIN 5 TAB'])('%s matches with a doubt', async name => {
+test.each(['AMLORN 5 TAB', 'ANLORIN 5 TAB'])('%s matches with a warning', async name => {
   const line = await matchLine('Amlorin 5 Tablet', { name });
   expect(line.medicine.name).toBe('Amlorin 5 Tablet');
-  expect(line.reasons.medicine.key).toBe('purchases:doubts.uncertainMatch');
+  expect(line.reasons.medicine.key).toBe('purchases:warnings.uncertainMatch');
 });
 
 test('another strength is a new item', async () => {
@@ -74,12 +74,12 @@ test('the volume in the pack column tells two bottles apart', async () => {
   expect(line.medicine.name).toBe('Cofex Syrup 100 ml');
 });
 
-test("a blank among printed GST rates takes the medicine's rate, with a doubt", async () => {
+test("a blank among printed GST rates takes the medicine's rate, with a warning", async () => {
   await addTestStock(context, { name: 'Iodine', gstRate: 5 });
   const { lines } = await openBill([{ name: 'IODINE', gstRate: null }, { name: 'Gauze' }]);
   expect(lines[0]).toMatchObject({
     gstRate: 5,
-    reasons: { gstRate: { key: 'purchases:doubts.inheritedGst' } },
+    reasons: { gstRate: { key: 'purchases:warnings.inheritedGst' } },
   });
 });
 

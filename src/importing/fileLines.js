@@ -1,4 +1,4 @@
-// Whole-file readers for callers that cannot ask the user: any doubt is a `RuleError`.
+// Whole-file readers for callers that cannot ask the user: any ambiguity is a `RuleError`.
 import { assertHasRecords } from './importPlan';
 import { detectLayouts } from './layout';
 import { findAmbiguity, findBlockingProblem } from './layoutProblems';

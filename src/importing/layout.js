@@ -14,7 +14,7 @@ import { listFields } from './fields';
  * @property {string[]} headers Empty if the file has no header row.
  * @property {Record<string, number>} columnIndexes By field.
  * @property {string} [recordTag] The first cell of every record, in a file without a header.
- * @property {'dayFirst'|'monthFirst'} [dateOrder] The user's choice, where the dates leave a doubt.
+ * @property {'dayFirst'|'monthFirst'} [dateOrder] The user's choice, where the dates are ambiguous.
  */
 
 const MAX_HEADER_ROW_INDEX = 60;

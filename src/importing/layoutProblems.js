@@ -15,7 +15,7 @@ export const findBlockingProblem = layout => {
     return new RuleError('importing:errors.missingColumn', { field });
   }
   const text = !layout.dateOrder && inferDateOrder(layout).ambiguousText;
-  return text ? new RuleError('importing:errors.doubtfulDates', { text }) : null;
+  return text ? new RuleError('importing:errors.uncertainDates', { text }) : null;
 };
 
 const findRepeatedHeader = layout => {

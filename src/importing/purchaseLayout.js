@@ -64,7 +64,7 @@ export const detectPurchaseLayouts = sheets => {
 
 /**
  * Returns the `RuleError` that makes the first of `layouts` unsafe to read without asking, or null.
- * Headers are trusted, with each doubtful line flagged; columns without one must pass the check.
+ * Headers are trusted, with each uncertain line flagged; columns without one must pass the check.
  */
 export const findPurchaseProblem = layouts => {
   const [layout] = layouts;

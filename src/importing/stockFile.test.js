@@ -124,7 +124,7 @@ test.each([
   ['would all fall in January', ['03/01/2028', '07/01/2028']],
 ])('asks about dates that %s', async (description, expiries) => {
   await expect(readCsvRows(...expiries.map(expiry => ({ expiry })))).rejects.toMatchObject({
-    code: 'importing:errors.doubtfulDates',
+    code: 'importing:errors.uncertainDates',
   });
 });
 

@@ -1,5 +1,5 @@
 /**
- * Why a field is doubtful: `t(key, values)` gives the text for the user.
+ * Why a field is uncertain: `t(key, values)` gives the text for the user.
  *
  * @typedef {{key: string, values: Record<string, string|number>}} FlagReason
  */

@@ -14,8 +14,8 @@ import { createParsedLine } from '../parsing/parsedBill';
  * @property {object|null} original The batch row as it was when a saved line was opened.
  * @property {string|null} attachedBatchId Stock that was added earlier and belongs to this line.
  * @property {Record<string, string>} invalidTexts What was typed into cells that are invalid.
- * @property {Record<string, import('../parsing/parsedBill').FlagReason>} reasons Doubtful fields.
- * @property {string[]} acceptedDoubtIds
+ * @property {Record<string, import('../parsing/parsedBill').FlagReason>} reasons Uncertain fields.
+ * @property {string[]} acceptedWarningIds
  */
 
 export const MAX_LINE_COUNT = 1000;
@@ -60,7 +60,7 @@ export const createDraftLine = (medicine, fields) => ({
   isMedicineChosen: false,
   invalidTexts: {},
   reasons: {},
-  acceptedDoubtIds: [],
+  acceptedWarningIds: [],
   ...fields,
 });
 
@@ -95,7 +95,7 @@ export const convertReasons = reasons =>
     ])
   );
 
-export const getDoubtId = ({ key, values }) => JSON.stringify([key, values]);
+export const getWarningId = ({ key, values }) => JSON.stringify([key, values]);
 
 const omitFields = (object, fields) =>
   Object.fromEntries(Object.entries(object).filter(([field]) => !fields.includes(field)));
@@ -113,7 +113,7 @@ export const getLineFigures = line => ({
 const AMOUNT_FIELDS = ['packCount', 'ratePaise'];
 const AMOUNT_REASON_KEYS = ['scanning:reasons.quantityMismatch', 'scanning:reasons.amountMismatch'];
 
-/** Replaces the line's doubts about its printed amount with those that its figures raise now. */
+/** Replaces the line's warnings about its printed amount with those that its figures raise now. */
 const recheckAmount = line => {
   const { reasons } = checkLineAmount(
     createParsedLine({
@@ -130,7 +130,7 @@ const recheckAmount = line => {
   return { ...line, reasons: { ...convertReasons(reasons), ...Object.fromEntries(otherReasons) } };
 };
 
-/** Sets cells of `line`. A doubt about a changed cell ends, since the user has corrected it. */
+/** Sets cells of `line`. A warning about a changed cell ends, since the user has corrected it. */
 export const changeCells = (line, cells, invalidTexts = {}) => {
   const fields = Object.keys(cells);
   const changedLine = {
@@ -140,10 +140,10 @@ export const changeCells = (line, cells, invalidTexts = {}) => {
     reasons: omitFields(line.reasons, fields),
     attachedBatchId: 'batchNo' in cells || 'unitsPerPack' in cells ? null : line.attachedBatchId,
   };
-  const hasAmountDoubt = Object.values(line.reasons).some(({ key }) =>
+  const hasAmountWarning = Object.values(line.reasons).some(({ key }) =>
     AMOUNT_REASON_KEYS.includes(key)
   );
-  const affectsAmount = hasAmountDoubt || fields.some(field => AMOUNT_FIELDS.includes(field));
+  const affectsAmount = hasAmountWarning || fields.some(field => AMOUNT_FIELDS.includes(field));
   return line.printed && affectsAmount ? recheckAmount(changedLine) : changedLine;
 };
 
@@ -171,7 +171,7 @@ export const changeMedicine = (line, medicine) => {
   };
 };
 
-/** The user's own choice ends any doubt about the name, and is remembered for the supplier. */
+/** The user's own choice ends any warning about the name, and is remembered for the supplier. */
 export const chooseMedicine = (line, medicine) => ({
   ...(medicine.id && medicine.id === line.medicine.id ? line : changeMedicine(line, medicine)),
   isMedicineChosen: true,
@@ -183,7 +183,7 @@ export const editMedicine = (line, fields) => ({
   medicineEdits: { ...line.medicineEdits, ...fields },
 });
 
-export const acceptDoubts = (line, doubts) => ({
+export const acceptWarnings = (line, warnings) => ({
   ...line,
-  acceptedDoubtIds: [...line.acceptedDoubtIds, ...doubts.map(getDoubtId)],
+  acceptedWarningIds: [...line.acceptedWarningIds, ...warnings.map(getWarningId)],
 });

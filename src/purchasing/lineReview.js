@@ -10,10 +10,10 @@ import {
 import { MAX_QUANTITY, MAX_UNITS_PER_PACK } from '../domain/quantity';
 import { foldLookalikes } from '../parsing/confusables';
 
-import { getDoubtId, getLineFigures } from './draft';
+import { getWarningId, getLineFigures } from './draft';
 
 /**
- * An error blocks saving until it is corrected; a doubt, until it is corrected or accepted.
+ * An error blocks saving until it is corrected; a warning, until it is corrected or accepted.
  *
  * @typedef {{fields: string[], key: string, values: object}} Finding `t(key, values)` explains it.
  */
@@ -59,68 +59,68 @@ export const getPricing = line =>
     ? getLineFigures({ ...line, gstRate: VALIDATORS_BY_FIELD.gstRate(line) ? line.gstRate : 0 })
     : null;
 
-/** A reason that the parser gave for several fields is one doubt. */
-const listParserDoubts = line => {
-  const doubtsById = new Map();
+/** A reason that the parser gave for several fields is one warning. */
+const listParserWarnings = line => {
+  const warningsById = new Map();
   Object.entries(line.reasons).forEach(([field, reason]) => {
-    const fields = doubtsById.get(getDoubtId(reason))?.fields ?? [];
-    doubtsById.set(getDoubtId(reason), { ...reason, fields: [...fields, field] });
+    const fields = warningsById.get(getWarningId(reason))?.fields ?? [];
+    warningsById.set(getWarningId(reason), { ...reason, fields: [...fields, field] });
   });
-  return Array.from(doubtsById.values());
+  return Array.from(warningsById.values());
 };
 
-const findCostDoubt = line => {
+const findCostWarning = line => {
   const figures = getPricing(line);
-  // The parser's doubt about either price already draws attention to them.
+  // The parser's warning about either price already draws attention to them.
   if (!figures || !line.mrpPaise || (line.reasons.mrpPaise && line.reasons.ratePaise)) {
     return null;
   }
   const paidPaise = scaleAmount(calculateLineAmount(figures), 100 + figures.gstRate, 100);
   const values = { costPaise: calculatePackCost(figures, paidPaise), mrpPaise: line.mrpPaise };
   return values.costPaise > values.mrpPaise
-    ? { fields: ['ratePaise', 'mrpPaise'], key: 'purchases:doubts.costAboveMrp', values }
+    ? { fields: ['ratePaise', 'mrpPaise'], key: 'purchases:warnings.costAboveMrp', values }
     : null;
 };
 
-const findGstDoubt = ({ medicine, medicineEdits, gstRate }) =>
+const findGstWarning = ({ medicine, medicineEdits, gstRate }) =>
   medicine.gstRate !== null &&
   GST_RATES.includes(gstRate) &&
   gstRate !== (medicineEdits.gstRate ?? medicine.gstRate) &&
-  createFinding('gstRate', 'purchases:doubts.gstDiffers', {
+  createFinding('gstRate', 'purchases:warnings.gstDiffers', {
     gstRate,
     medicineGstRate: medicine.gstRate,
   });
 
-const findPackDoubt = ({ medicine, unitsPerPack }) =>
+const findPackWarning = ({ medicine, unitsPerPack }) =>
   medicine.id &&
   unitsPerPack !== null &&
   unitsPerPack !== medicine.unitsPerPack &&
-  createFinding('unitsPerPack', 'purchases:doubts.packDiffers', {
+  createFinding('unitsPerPack', 'purchases:warnings.packDiffers', {
     unitsPerPack,
     medicineUnitsPerPack: medicine.unitsPerPack,
   });
 
-const findExpiryDoubt = ({ expiry }, today) =>
-  isExpired(expiry, today) && createFinding('expiry', 'purchases:doubts.expired', { expiry });
+const findExpiryWarning = ({ expiry }, today) =>
+  isExpired(expiry, today) && createFinding('expiry', 'purchases:warnings.expired', { expiry });
 
-const findBatchDoubt = ({ batchNo, expiry, reasons }) =>
+const findBatchWarning = ({ batchNo, expiry, reasons }) =>
   !batchNo?.trim() &&
   expiry !== null &&
   !reasons.batchNo &&
-  createFinding('batchNo', 'purchases:doubts.missingBatch');
+  createFinding('batchNo', 'purchases:warnings.missingBatch');
 
-const isAccepted = (line, doubt) => line.acceptedDoubtIds.includes(getDoubtId(doubt));
+const isAccepted = (line, warning) => line.acceptedWarningIds.includes(getWarningId(warning));
 
 /** @returns {Finding[]} */
-export const listLineDoubts = (line, today) =>
+export const listLineWarnings = (line, today) =>
   [
-    ...listParserDoubts(line),
-    findBatchDoubt(line),
-    findExpiryDoubt(line, today),
-    findCostDoubt(line),
-    findPackDoubt(line),
-    findGstDoubt(line),
-  ].filter(doubt => doubt && !isAccepted(line, doubt));
+    ...listParserWarnings(line),
+    findBatchWarning(line),
+    findExpiryWarning(line, today),
+    findCostWarning(line),
+    findPackWarning(line),
+    findGstWarning(line),
+  ].filter(warning => warning && !isAccepted(line, warning));
 
 /** True if `batch`, which was added without a purchase, may be the stock that `line` lists. */
 export const isSameStock = (line, batch) => {
@@ -133,13 +133,13 @@ export const isSameStock = (line, batch) => {
   );
 };
 
-export const createAttachmentDoubt = batch =>
-  createFinding('batchNo', 'purchases:doubts.attach', { batchId: batch.id });
+export const createAttachmentWarning = batch =>
+  createFinding('batchNo', 'purchases:warnings.attach', { batchId: batch.id });
 
 /** Returns the one of `batches` about which the user has yet to say whether it is this line. */
 export const findAttachmentOffer = (line, batches) =>
   line.original || line.attachedBatchId
     ? undefined
     : batches.find(
-        batch => isSameStock(line, batch) && !isAccepted(line, createAttachmentDoubt(batch))
+        batch => isSameStock(line, batch) && !isAccepted(line, createAttachmentWarning(batch))
       );

@@ -2,14 +2,14 @@ import { createTestLine } from '../../test/support/purchaseFixtures';
 import { checkLineArithmetic } from '../parsing/lineArithmetic';
 import { createParsedBill, createParsedLine, flagField } from '../parsing/parsedBill';
 
-import { acceptDoubts, changeCells, editMedicine } from './draft';
-import { listLineDoubts, listLineErrors } from './lineReview';
+import { acceptWarnings, changeCells, editMedicine } from './draft';
+import { listLineWarnings, listLineErrors } from './lineReview';
 import { convertParsedBill } from './parsedDraft';
 
 const TODAY = '2027-01-11';
 
 const listErrorFields = line => listLineErrors(line).flatMap(error => error.fields);
-const listDoubtFields = line => listLineDoubts(line, TODAY).flatMap(doubt => doubt.fields);
+const listWarningFields = line => listLineWarnings(line, TODAY).flatMap(warning => warning.fields);
 
 const convertLine = (fields, transform = checkLineArithmetic) => {
   const parsedLine = createParsedLine({
@@ -28,7 +28,7 @@ const convertLine = (fields, transform = checkLineArithmetic) => {
 
 test('a complete line has nothing to check', () => {
   const line = convertLine();
-  expect([...listErrorFields(line), ...listDoubtFields(line)]).toEqual([]);
+  expect([...listErrorFields(line), ...listWarningFields(line)]).toEqual([]);
 });
 
 test.each([
@@ -61,35 +61,37 @@ test("a new strip's size is not assumed", () => {
   expect(listErrorFields(convertLine({ name: 'DOLO 650 TAB' }))).toEqual(['unitsPerPack']);
 });
 
-test('a cost above the MRP once GST is added is doubtful', () => {
+test('a cost above the MRP once GST is added is uncertain', () => {
   const line = createTestLine({ ratePaise: 11000, mrpPaise: 11200 });
-  expect(listDoubtFields(line)).toEqual(['ratePaise', 'mrpPaise']);
+  expect(listWarningFields(line)).toEqual(['ratePaise', 'mrpPaise']);
 });
 
-test('a past expiry is doubtful', () => {
-  expect(listDoubtFields(createTestLine({ expiry: '2026-12-31' }))).toEqual(['expiry']);
+test('a past expiry is uncertain', () => {
+  expect(listWarningFields(createTestLine({ expiry: '2026-12-31' }))).toEqual(['expiry']);
 });
 
-test('an accepted doubt returns when its values change', () => {
+test('an accepted warning returns when its values change', () => {
   const line = createTestLine({ ratePaise: 12000 });
-  const acceptedLine = acceptDoubts(line, listLineDoubts(line, TODAY));
-  expect(listDoubtFields(acceptedLine)).toEqual([]);
-  expect(listDoubtFields(changeCells(acceptedLine, { ratePaise: 120000 }))).toContain('ratePaise');
+  const acceptedLine = acceptWarnings(line, listLineWarnings(line, TODAY));
+  expect(listWarningFields(acceptedLine)).toEqual([]);
+  expect(listWarningFields(changeCells(acceptedLine, { ratePaise: 120000 }))).toContain(
+    'ratePaise'
+  );
 });
 
-test('a misread quantity stays doubtful until it gives the printed amount', () => {
+test('a misread quantity stays uncertain until it gives the printed amount', () => {
   const line = convertLine({ quantity: 8 });
-  expect(listDoubtFields(changeCells(line, { packCount: 7 }))).toEqual(['packCount']);
-  expect(listDoubtFields(changeCells(line, { packCount: 3 }))).toEqual([]);
+  expect(listWarningFields(changeCells(line, { packCount: 7 }))).toEqual(['packCount']);
+  expect(listWarningFields(changeCells(line, { packCount: 3 }))).toEqual([]);
 });
 
-test('correcting the rate ends the doubt about the quantity too', () => {
+test('correcting the rate ends the warning about the quantity too', () => {
   const line = convertLine({ ratePaise: 11010 });
-  expect(listDoubtFields(line)).toEqual(['packCount', 'ratePaise']);
-  expect(listDoubtFields(changeCells(line, { ratePaise: 11810 }))).toEqual([]);
+  expect(listWarningFields(line)).toEqual(['packCount', 'ratePaise']);
+  expect(listWarningFields(changeCells(line, { ratePaise: 11810 }))).toEqual([]);
 });
 
-test('editing one cell leaves the doubt about another', () => {
+test('editing one cell leaves the warning about another', () => {
   const line = convertLine({}, parsedLine => flagField(parsedLine, 'batchNo', 'unclear'));
-  expect(listDoubtFields(changeCells(line, { mrpPaise: 16000 }))).toEqual(['batchNo']);
+  expect(listWarningFields(changeCells(line, { mrpPaise: 16000 }))).toEqual(['batchNo']);
 });

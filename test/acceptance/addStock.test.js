@@ -115,7 +115,7 @@ describe('Add Stock', () => {
     expect(await screen.findByText('This medicine already exists')).toBeOnTheScreen();
   });
 
-  test('fills in a scanned pack, and marks a doubtful field until it is edited', async () => {
+  test('fills in a scanned pack, and marks an uncertain field until it is edited', async () => {
     const app = await renderWithStock();
     const { medicineId } = app.arranged;
     const scannedPack = {

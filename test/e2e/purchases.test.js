@@ -41,7 +41,7 @@ test('a purchase line is typed from the keyboard alone, cell after cell', async 
   assert.deepEqual(device.errors, []);
 });
 
-test('Confirm scrolls a long bill to its one doubtful line', async () => {
+test('Confirm scrolls a long bill to its one uncertain line', async () => {
   const lines = Array.from({ length: 60 }, (value, index) =>
     createParsedLine({
       name: `Item ${index}`,

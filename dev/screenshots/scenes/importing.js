@@ -27,7 +27,7 @@ const LONG_STOCK_FILE = createPickedFile(
     ],
   })
 );
-const DOUBTFUL_FILE = createPickedFile(
+const UNCERTAIN_FILE = createPickedFile(
   'Stock.csv',
   joinLines(
     'Dawa,Batch,Expiry,Qty,MRP',
@@ -98,7 +98,7 @@ export const scenes = [
     }
   ),
   createFileScene(
-    { name: 'doubts', kind: 'stock', file: DOUBTFUL_FILE },
+    { name: 'warnings', kind: 'stock', file: UNCERTAIN_FILE },
     async ({ press, waitForText, capture }) => {
       await press('Choose file');
       await waitForText('Choose a column');

@@ -31,7 +31,7 @@ const SCANNED_BILL = createParsedBill({
   ],
 });
 
-const DOUBTFUL_BILL = createParsedBill({
+const UNCERTAIN_BILL = createParsedBill({
   supplierName: 'Godavari Medical Agency',
   lines: [
     createLine('ATORVASTATN 10 TAB', 'AT88213B', 120, 123450, 123000, { gstRate: 12 }),
@@ -102,10 +102,10 @@ export const scenes = [
     },
   },
   {
-    name: 'doubts',
+    name: 'warnings',
     start: 'owner',
     async run({ page, waitForText, navigate, capture }) {
-      await navigate(RouteName.PURCHASE_EDITOR, { parsedBill: DOUBTFUL_BILL });
+      await navigate(RouteName.PURCHASE_EDITOR, { parsedBill: UNCERTAIN_BILL });
       await waitForText('3 to check');
       await capture('top');
       await scrollToEnd(page);

@@ -63,7 +63,7 @@ test('the sample gives four medicines, with fractional packs as loose units', as
   ]);
 });
 
-test('the preview gives the row number and reason of what it skips and doubts', async () => {
+test('the preview gives the row number and reason of what it skips and flags', async () => {
   await stageTestFile(context, 'stock', SAMPLE);
 
   expect(await listNoteKeys('skipped')).toEqual([

@@ -2,7 +2,7 @@ import { addMonths } from '../../domain/dates';
 import { checkLineAmount, checkLinePrices } from '../../parsing/lineArithmetic';
 import { flagField } from '../../parsing/parsedBill';
 import { getExtent, getHorizontalGap } from '../geometry/words';
-import { hasDoubtfulBatchCharacters, MIN_WORD_CONFIDENCE } from '../misreads';
+import { hasUncertainBatchCharacters, MIN_WORD_CONFIDENCE } from '../misreads';
 import { getMatchRatio, getMedian } from '../statistics';
 import { isDecimalText } from './cellValues';
 import { getItemCell, getItemText, listColumnTexts, listItemCells } from './itemCells';
@@ -65,7 +65,7 @@ const overrunsColumn = (cell, columns) =>
       getHorizontalGap(column, getExtent(cell.words)) < -MIN_OVERRUN
   );
 
-const findCellDoubt = (cell, columns) => {
+const findCellWarning = (cell, columns) => {
   if (cell.words.some(word => word.confidence < MIN_WORD_CONFIDENCE)) {
     return 'unclear';
   }
@@ -104,7 +104,7 @@ const isExpiryImplausible = (expiry, { invoiceDate, medianExpiry }) =>
     ? expiry < invoiceDate || expiry > addMonths(invoiceDate, MAX_SHELF_LIFE_MONTHS)
     : expiry < addMonths(medianExpiry, -36) || expiry > addMonths(medianExpiry, 48);
 
-/** Returns `[field, reason, isDoubtful]` for each check that looks at a value and not at a cell. */
+/** Returns `[field, reason, isUncertain]` for each check that looks at a value and not at a cell. */
 const listValueChecks = ({ line, item, roles, textCells, isVerified }, page) => {
   const [mrpCell] = textCells.mrpPaise;
   const isAmountUnread =
@@ -121,11 +121,11 @@ const listValueChecks = ({ line, item, roles, textCells, isVerified }, page) => 
     ['ratePaise', 'unverified', isAmountUnread],
     ['name', 'wrappedName', isWrappedEarly(textCells.name, page.nameRight)],
     ['name', 'unclear', /[^\w\s.,%+&/()'`’"*:\u0900-\u097F-]|^[\d\W]+$/.test(line.name ?? '')],
-    ['batchNo', 'lookalike', hasDoubtfulBatchCharacters(line.batchNo ?? '')],
+    ['batchNo', 'lookalike', hasUncertainBatchCharacters(line.batchNo ?? '')],
     ['batchNo', 'position', textCells.batchNo.length > 1 || line.batchNo?.length < 3],
     ['batchNo', 'merged', line.batchNo?.length > MAX_BATCH_LENGTH],
     ['expiry', 'position', textCells.expiry.length > 1],
-    ...FIGURE_FIELDS.map(field => [field, 'columns', page.hasDoubtfulColumns && !isVerified]),
+    ...FIGURE_FIELDS.map(field => [field, 'columns', page.hasUncertainColumns && !isVerified]),
     [
       'freeQuantity',
       'unclear',
@@ -186,21 +186,21 @@ const listShiftedFields = readings => {
 
 const checkReading = (reading, page) => {
   const cellChecks = Object.entries(collectFieldCells(reading)).map(([field, cells]) => {
-    const reason = cells.map(cell => findCellDoubt(cell, page.columns)).find(Boolean);
+    const reason = cells.map(cell => findCellWarning(cell, page.columns)).find(Boolean);
     return [field, reason, reason !== undefined];
   });
   const checkedLine = checkLinePrices(
     reading.isVerified ? reading.line : checkLineAmount(reading.line)
   );
   return [...listValueChecks(reading, page), ...cellChecks].reduce(
-    (line, [field, reason, isDoubtful]) =>
-      isDoubtful ? flagField(line, field, `scanning:reasons.${reason}`) : line,
+    (line, [field, reason, isUncertain]) =>
+      isUncertain ? flagField(line, field, `scanning:reasons.${reason}`) : line,
     checkedLine
   );
 };
 
 /**
- * Returns the line of each of one page's `readings`, with every doubtful field flagged.
+ * Returns the line of each of one page's `readings`, with every uncertain field flagged.
  *
  * @param {Array<{line: object, item: object, roles: object, textCells: object, isVerified: boolean}>} readings
  */
@@ -214,7 +214,7 @@ export const checkLines = (readings, columns, invoiceDate) => {
   const isConsistentWithAmount = ({ line, isVerified }) =>
     isVerified || line.reasons.quantity?.key === 'scanning:reasons.calculated';
   const page = {
-    hasDoubtfulColumns:
+    hasUncertainColumns:
       roles?.amounts.length > 0
         ? getMatchRatio(readings, isConsistentWithAmount) < 0.5
         : !roles?.quantity || !roles.rate,

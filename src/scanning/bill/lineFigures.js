@@ -28,13 +28,13 @@ const readQuantities = (item, roles) => {
   // In a scheme column, `10+1` is the offer and not the number of packs given.
   if (freeCounts?.freeQuantity && freeCounts.quantity > 0) {
     const freeQuantity = Math.floor(quantity / freeCounts.quantity) * freeCounts.freeQuantity;
-    return { quantity, freeQuantity, isFreeDoubtful: true };
+    return { quantity, freeQuantity, isFreeUncertain: true };
   }
   const freeQuantity = freeCounts?.quantity ?? 0;
   return {
     quantity,
     freeQuantity,
-    isFreeDoubtful:
+    isFreeUncertain:
       (freeText !== '' && !freeCounts) ||
       (quantity > 0 && freeQuantity > quantity) ||
       Boolean(lowerCell),
@@ -124,7 +124,7 @@ const flagUnless = (line, isSound, field, reason) =>
  * @returns {{line: object, isVerified: boolean}} `isVerified` if they give a printed amount.
  */
 export const readLineFigures = (textLine, item, roles) => {
-  const { isFreeDoubtful, ...quantities } = readQuantities(item, roles);
+  const { isFreeUncertain, ...quantities } = readQuantities(item, roles);
   const amounts = readAmounts(item, roles.amounts);
   const rateText = getItemText(item, roles.rate);
   const printedRatePaise = readAmountPaise(rateText);
@@ -170,7 +170,7 @@ export const readLineFigures = (textLine, item, roles) => {
     gstRate,
     printedAmountPaise: amounts[0] ?? null,
   };
-  line = flagUnless(line, !isFreeDoubtful, 'freeQuantity', 'unclear');
+  line = flagUnless(line, !isFreeUncertain, 'freeQuantity', 'unclear');
   line = flagUnless(line, !discounts.includes(null), 'discountBasisPoints', 'unclear');
   line = flagUnless(
     line,

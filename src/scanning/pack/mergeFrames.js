@@ -8,13 +8,13 @@ const voteOnField = (frames, field) => {
   const confidentFrames = readFrames.filter(frame => !frame.lowConfidenceFields.includes(field));
   const candidateFrames = confidentFrames.length > 0 ? confidentFrames : readFrames;
   const groups = [...groupItems(candidateFrames, frame => frame[field]).values()];
-  // A doubtful date may be the manufacturing date, which is the earlier one.
+  // An uncertain date may be the manufacturing date, which is the earlier one.
   const majorityFrames = findMaximum(groups, group =>
     field === 'expiry' && confidentFrames.length === 0 ? Date.parse(group[0].expiry) : group.length
   );
   return {
     value: majorityFrames?.[0][field] ?? null,
-    isDoubtful:
+    isUncertain:
       majorityFrames !== undefined &&
       (confidentFrames.length === 0 || 3 * majorityFrames.length <= 2 * candidateFrames.length),
   };
@@ -27,7 +27,7 @@ const voteOnField = (frames, field) => {
 export const mergePackFrames = (frames, code = {}) => {
   const votes = PACK_FIELDS.map(field => [
     field,
-    code[field] ? { value: code[field], isDoubtful: false } : voteOnField(frames, field),
+    code[field] ? { value: code[field], isUncertain: false } : voteOnField(frames, field),
   ]);
   const values = Object.fromEntries(votes.map(([field, vote]) => [field, vote.value]));
   const nameGroups = [
@@ -38,7 +38,7 @@ export const mergePackFrames = (frames, code = {}) => {
   ].sort((first, second) => second.length - first.length);
   return {
     ...values,
-    lowConfidenceFields: votes.filter(([, vote]) => vote.isDoubtful).map(([field]) => field),
+    lowConfidenceFields: votes.filter(([, vote]) => vote.isUncertain).map(([field]) => field),
     nameCandidates: [...new Set([values.name, ...nameGroups.map(([name]) => name)])]
       .filter(Boolean)
       .slice(0, MAX_NAME_CANDIDATE_COUNT),

@@ -23,7 +23,7 @@ const isNameLine = (line, tokens) =>
 /**
  * Returns the lines that may be the brand name, likeliest first.
  *
- * @returns {Array<{value: string, isDoubtful: boolean, confidence: number}>}
+ * @returns {Array<{value: string, isUncertain: boolean, confidence: number}>}
  */
 export const listNameCandidates = (lines, tokens) => {
   const isGeneric = line => GENERIC_NAME_PATTERN.test(line.text);
@@ -38,7 +38,7 @@ export const listNameCandidates = (lines, tokens) => {
     .slice(0, MAX_CANDIDATE_COUNT)
     .map(line => ({
       value: cleanName(line.text),
-      isDoubtful: lines.length === 1 || isGeneric(line) || !isProminent(line),
+      isUncertain: lines.length === 1 || isGeneric(line) || !isProminent(line),
       confidence: Math.min(...line.words.map(word => word.confidence)),
     }));
 };

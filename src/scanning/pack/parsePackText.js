@@ -1,7 +1,7 @@
 import { countDaysBetween } from '../../domain/dates';
 import { parseAmountPaise } from '../../parsing/numbers';
 import { getHorizontalGap } from '../geometry/words';
-import { hasDoubtfulBatchCharacters, MIN_WORD_CONFIDENCE } from '../misreads';
+import { hasUncertainBatchCharacters, MIN_WORD_CONFIDENCE } from '../misreads';
 import { findMaximum, findMinimum } from '../statistics';
 import { listPackLines } from './packLines';
 import { listNameCandidates } from './packName';
@@ -62,18 +62,18 @@ const readExpiry = tokens => {
   const shelfLifeDays = countDaysBetween(earliestDate.value, latestDate.value);
   // Values are often printed a row away from their labels, so the order of two dates decides.
   if (shelfLifeDays > 0) {
-    const isDoubtful =
+    const isUncertain =
       shelfLifeDays < MIN_SHELF_LIFE_DAYS ||
       shelfLifeDays > MAX_SHELF_LIFE_DAYS ||
       new Set(dates.map(date => date.value)).size > 2 ||
       (findDateLabelType(tokens, earliestDate) === 'expiryLabel' &&
         findDateLabelType(tokens, latestDate) === 'madeLabel');
-    return { ...latestDate, isDoubtful };
+    return { ...latestDate, isUncertain };
   }
   const labelType = findDateLabelType(tokens, latestDate);
   // One date beside two labels may be the manufacturing date, printed a row too low.
-  const isDoubtful = labelType === undefined || filterByType(tokens, 'madeLabel').length > 0;
-  return labelType === 'madeLabel' ? undefined : { ...latestDate, isDoubtful };
+  const isUncertain = labelType === undefined || filterByType(tokens, 'madeLabel').length > 0;
+  return labelType === 'madeLabel' ? undefined : { ...latestDate, isUncertain };
 };
 
 const isBatchLike = token =>
@@ -91,7 +91,7 @@ const readInlineBatch = (tokens, label) => {
     (first.value.length <= 4 || second.value.length <= 3) &&
     second.startIndex === first.endIndex + 1;
   const value = hasSecondPart ? `${first.value} ${second.value}` : first.value;
-  return { ...first, value, isDoubtful: !/\d/.test(value) || value.length < 3 };
+  return { ...first, value, isUncertain: !/\d/.test(value) || value.length < 3 };
 };
 
 const readBatchNo = tokens => {
@@ -114,7 +114,7 @@ const readBatchNo = tokens => {
       )
   );
   const batch = findNearest(candidates, labels.length > 0 ? labels : filterByType(tokens, 'date'));
-  return batch && { ...batch, isDoubtful: labels.length === 0 || candidates.length > 1 };
+  return batch && { ...batch, isUncertain: labels.length === 0 || candidates.length > 1 };
 };
 
 const readMrp = tokens => {
@@ -125,7 +125,7 @@ const readMrp = tokens => {
     .flatMap(token => {
       if (token?.type === 'code' && /^\d{1,5}$/.test(token.value)) {
         // Whole rupees are rare, and may be a price whose decimal point was not read.
-        return [{ ...token, value: parseAmountPaise(token.value), isDoubtful: true }];
+        return [{ ...token, value: parseAmountPaise(token.value), isUncertain: true }];
       }
       return token?.type === 'price' ? [token] : [];
     });
@@ -135,8 +135,8 @@ const readMrp = tokens => {
   return (
     price && {
       ...price,
-      isDoubtful:
-        price.isDoubtful ||
+      isUncertain:
+        price.isUncertain ||
         labels.length === 0 ||
         prices.some(other => other.value !== price.value),
     }
@@ -147,7 +147,7 @@ const readUnitsPerPack = tokens => {
   const [count] = filterByType(tokens, 'count');
   // `Pantorin 40 Tablets` names a strength, so a count without PER or FOR must start its line.
   const packCount = filterByType(tokens, 'packCount').find(token => token.startIndex === 0);
-  return count ?? (packCount && { ...packCount, isDoubtful: true });
+  return count ?? (packCount && { ...packCount, isUncertain: true });
 };
 
 /**
@@ -169,7 +169,7 @@ export const parsePackText = scanResult => {
     name: nameCandidates[0],
     batchNo: batch && {
       ...batch,
-      isDoubtful: batch.isDoubtful || hasDoubtfulBatchCharacters(batch.value),
+      isUncertain: batch.isUncertain || hasUncertainBatchCharacters(batch.value),
     },
     expiry: readExpiry(tokens),
     mrpPaise: readMrp(tokens),
@@ -178,7 +178,7 @@ export const parsePackText = scanResult => {
   return {
     ...Object.fromEntries(PACK_FIELDS.map(field => [field, readings[field]?.value ?? null])),
     lowConfidenceFields: PACK_FIELDS.filter(
-      field => readings[field]?.isDoubtful || readings[field]?.confidence < MIN_WORD_CONFIDENCE
+      field => readings[field]?.isUncertain || readings[field]?.confidence < MIN_WORD_CONFIDENCE
     ),
     nameCandidates: nameCandidates.map(candidate => candidate.value),
   };

@@ -23,7 +23,7 @@ const ArithmeticNotice = ({ layout }) => {
   return <Banner tone={TONES_BY_CHECK[result]} message={t(`columns.${result}`)} />;
 };
 
-/** Opens a distributor's file in the purchase editor. It asks about the columns only in doubt. */
+/** Opens a distributor's file in the purchase editor. It asks about the columns only if they are ambiguous. */
 export const ImportPurchaseScreen = ({ navigation }) => {
   const { t } = useTranslation('importing');
   const { database } = useStoreContext();

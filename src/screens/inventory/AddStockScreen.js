@@ -23,7 +23,7 @@ export const AddStockScreen = ({ navigation, route: { params = {} } }) => {
   const { showToast } = useToast();
   const confirmDuplicateName = useConfirmDuplicateName();
   const confirmPastExpiry = useConfirmPastExpiry();
-  const { form, medicine, doubtfulFields, ...actions } = useStockForm(params);
+  const { form, medicine, uncertainFields, ...actions } = useStockForm(params);
   const allowLeave = useUnsavedChangesGuard(form.formState.isDirty);
   const [chooseMedicine] = useAsyncAction(actions.chooseMedicine);
   const [entryIndex, startNextEntry] = useReducer(index => index + 1, 0);
@@ -56,7 +56,7 @@ export const AddStockScreen = ({ navigation, route: { params = {} } }) => {
   );
 
   const getScanProps = field =>
-    doubtfulFields.includes(field)
+    uncertainFields.includes(field)
       ? {
           isHighlighted: true,
           warning: t('warnings.checkPack'),

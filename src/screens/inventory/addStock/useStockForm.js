@@ -23,7 +23,7 @@ export const useStockForm = ({ medicineId, name, barcode, scannedPack }) => {
   const { showError } = useToast();
   const form = useForm({ defaultValues: createBlankValues({ name, barcode }) });
   const [medicine, setMedicine] = useState(null);
-  const [doubtfulFields, setDoubtfulFields] = useState([]);
+  const [uncertainFields, setUncertainFields] = useState([]);
   // Prices copied from the last batch, which must not carry over to another medicine.
   const [prefilledValues, setPrefilledValues] = useState({});
 
@@ -64,7 +64,7 @@ export const useStockForm = ({ medicineId, name, barcode, scannedPack }) => {
 
   const clearForm = () => {
     form.reset({ ...createBlankValues(), supplierId: form.getValues('supplierId') });
-    setDoubtfulFields([]);
+    setUncertainFields([]);
     setPrefilledValues({});
     setMedicine(null);
   };
@@ -83,7 +83,7 @@ export const useStockForm = ({ medicineId, name, barcode, scannedPack }) => {
       const scannedMedicine = pack.medicineId ? await chooseMedicine(pack.medicineId) : medicine;
       const values = pickScannedValues(pack, scannedMedicine);
       setValues({ ...(values.name && guessUnits(values.name)), ...values });
-      setDoubtfulFields(fields => [
+      setUncertainFields(fields => [
         ...fields.filter(field => !(field in values)),
         ...(pack.lowConfidenceFields ?? []).filter(field => field in values),
       ]);
@@ -97,7 +97,8 @@ export const useStockForm = ({ medicineId, name, barcode, scannedPack }) => {
     }
   }, [scannedPack]);
 
-  const markChecked = field => setDoubtfulFields(fields => fields.filter(other => other !== field));
+  const markChecked = field =>
+    setUncertainFields(fields => fields.filter(other => other !== field));
 
-  return { form, medicine, doubtfulFields, markChecked, chooseMedicine, clearMedicine, clearForm };
+  return { form, medicine, uncertainFields, markChecked, chooseMedicine, clearMedicine, clearForm };
 };

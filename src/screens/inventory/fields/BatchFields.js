@@ -9,7 +9,7 @@ import { FieldRow, FormExpiryField, FormMoneyField, FormTextField } from '../../
 
 const getNoProps = () => ({});
 
-/** Batch number, expiry and prices. `getScanProps(name)` adds the props of a doubtful field. */
+/** Batch number, expiry and prices. `getScanProps(name)` adds the props of an uncertain field. */
 export const BatchFields = ({ hasExpiry, packUnit, getScanProps = getNoProps }) => {
   const { t } = useTranslation('inventory');
   const today = useToday();

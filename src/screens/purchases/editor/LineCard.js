@@ -7,7 +7,7 @@ import { useIsTablet } from '../../../hooks/useIsTablet';
 import { formatAmount } from '../../../localization';
 import { normalizeMedicineName } from '../../../parsing/medicineNames';
 import { changeCells } from '../../../purchasing/draft';
-import { getPricing, listLineDoubts, listLineErrors } from '../../../purchasing/lineReview';
+import { getPricing, listLineWarnings, listLineErrors } from '../../../purchasing/lineReview';
 import { radius, sizes, spacing, tones } from '../../../theme';
 import { AppIcon, AppText, Card, IconAction, Stack, Tag, Touchable } from '../../../widgets';
 
@@ -66,13 +66,13 @@ export const LineCard = memo(({ line, offer, today, hasAttempted, handlers, cell
   const isErrorVisible = ({ fields: [field] }) =>
     hasAttempted || line.printed || field in line.invalidTexts || line[field] !== null;
   const errors = listLineErrors(line).filter(isSettled).filter(isErrorVisible);
-  const doubts = listLineDoubts(line, today).filter(isSettled);
+  const warnings = listLineWarnings(line, today).filter(isSettled);
   const getTone = field => {
     const isMarked = findings => findings.some(({ fields }) => fields.includes(field));
     if (isMarked(errors)) {
       return 'danger';
     }
-    return isMarked(doubts) || (offer && field === 'batchNo') ? 'warning' : undefined;
+    return isMarked(warnings) || (offer && field === 'batchNo') ? 'warning' : undefined;
   };
 
   const updateLine = transform => handlers.updateLine(line.id, transform);
@@ -117,7 +117,7 @@ export const LineCard = memo(({ line, offer, today, hasAttempted, handlers, cell
       <View style={styles.cells}>{cells.slice(0, rowLength)}</View>
       {!isTablet && <View style={styles.cells}>{cells.slice(rowLength)}</View>}
       <Stack gap="xs" style={styles.notes}>
-        <LineNotes {...{ line, errors, doubts, offer }} onChange={updateLine} />
+        <LineNotes {...{ line, errors, warnings, offer }} onChange={updateLine} />
       </Stack>
     </Card>
   );

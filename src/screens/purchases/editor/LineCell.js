@@ -58,7 +58,7 @@ const CellFrame = ({ label, text, tone, isFocused, style, children }) => {
 };
 
 /**
- * One labelled value of a purchase line, edited in place. `tone` marks a doubt or an error.
+ * One labelled value of a purchase line, edited in place. `tone` marks a warning or an error.
  * `onTypingChange` reports the time from the first keystroke until the cell loses the focus.
  */
 export const LineCell = ({

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { getBusinessDate } from '../../../domain/dates';
 import { formatQuantity } from '../../../localization';
-import { acceptDoubts, changeCells, editMedicine, getDoubtId } from '../../../purchasing/draft';
-import { createAttachmentDoubt } from '../../../purchasing/lineReview';
+import { acceptWarnings, changeCells, editMedicine, getWarningId } from '../../../purchasing/draft';
+import { createAttachmentWarning } from '../../../purchasing/lineReview';
 import { colors, radius, sizes, spacing } from '../../../theme';
 import { AppIcon, AppText, Inline, Touchable } from '../../../widgets';
 
@@ -43,23 +43,26 @@ const Note = ({ tone, message, actions = [], itemName, onChange }) => (
   </View>
 );
 
-const listDoubtActions = (doubt, t) => {
-  const { suggestedQuantity: packCount, gstRate, medicineGstRate } = doubt.values;
-  const acceptDoubt = line => acceptDoubts(line, [doubt]);
-  if (doubt.key === 'purchases:doubts.gstDiffers') {
+const listWarningActions = (warning, t) => {
+  const { suggestedQuantity: packCount, gstRate, medicineGstRate } = warning.values;
+  const acceptWarning = line => acceptWarnings(line, [warning]);
+  if (warning.key === 'purchases:warnings.gstDiffers') {
     return [
       {
         label: t('notes.sellAt', { gstRate }),
         transform: line => editMedicine(line, { gstRate }),
       },
-      { label: t('notes.keepRate', { gstRate: medicineGstRate }), transform: acceptDoubt },
+      { label: t('notes.keepRate', { gstRate: medicineGstRate }), transform: acceptWarning },
     ];
   }
   const suggestion = {
     label: t('notes.useQuantity', { packCount }),
     transform: line => changeCells(line, { packCount }),
   };
-  return [...(packCount ? [suggestion] : []), { label: t('notes.accept'), transform: acceptDoubt }];
+  return [
+    ...(packCount ? [suggestion] : []),
+    { label: t('notes.accept'), transform: acceptWarning },
+  ];
 };
 
 /** Many errors on one line, as on a line left blank, are named in one note. */
@@ -74,7 +77,7 @@ const describeErrors = (errors, t) => {
 
 const describeOffer = (batch, t) => ({
   tone: 'warning',
-  message: t('purchases:doubts.attach', {
+  message: t('purchases:warnings.attach', {
     quantity: formatQuantity(batch.enteredQuantity, batch),
     date: getBusinessDate(batch.createdAt),
   }),
@@ -82,13 +85,13 @@ const describeOffer = (batch, t) => ({
     { label: t('notes.attach'), transform: line => ({ ...line, attachedBatchId: batch.id }) },
     {
       label: t('notes.separate'),
-      transform: line => acceptDoubts(line, [createAttachmentDoubt(batch)]),
+      transform: line => acceptWarnings(line, [createAttachmentWarning(batch)]),
     },
   ],
 });
 
 /** Says why each marked cell of a line is marked. `onChange(transform)` applies an answer. */
-export const LineNotes = ({ line, errors, doubts, offer, onChange }) => {
+export const LineNotes = ({ line, errors, warnings, offer, onChange }) => {
   const { t } = useTranslation('purchases');
   const noteProps = { itemName: line.medicine.name ?? t('editor.unnamedItem'), onChange };
   const noExpiryAction = {
@@ -111,12 +114,12 @@ export const LineNotes = ({ line, errors, doubts, offer, onChange }) => {
           {...noteProps}
         />
       ))}
-      {doubts.map(doubt => (
+      {warnings.map(warning => (
         <Note
-          key={getDoubtId(doubt)}
+          key={getWarningId(warning)}
           tone="warning"
-          message={t(doubt.key, doubt.values)}
-          actions={listDoubtActions(doubt, t)}
+          message={t(warning.key, warning.values)}
+          actions={listWarningActions(warning, t)}
           {...noteProps}
         />
       ))}

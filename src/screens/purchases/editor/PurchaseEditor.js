@@ -48,7 +48,7 @@ export const PurchaseEditor = ({ initialDraft, isResumed, onClose }) => {
     } else if (Object.keys(errors).length > 0) {
       scroll.scrollToEnd();
     } else {
-      scroll.scrollToLine(lines.findIndex(line => line.hasErrors || line.hasDoubts));
+      scroll.scrollToLine(lines.findIndex(line => line.hasErrors || line.hasWarnings));
     }
   };
   const { confirmPurchase, isSaving, hasAttempted } = useConfirmPurchase(draft, {
@@ -57,8 +57,8 @@ export const PurchaseEditor = ({ initialDraft, isResumed, onClose }) => {
   });
 
   const errors = hasAttempted ? review.errors : {};
-  const openLineIndexes = review.lines.flatMap(({ hasErrors, hasDoubts }, index) =>
-    hasDoubts || (hasErrors && (hasAttempted || draft.lines[index].printed)) ? [index] : []
+  const openLineIndexes = review.lines.flatMap(({ hasErrors, hasWarnings }, index) =>
+    hasWarnings || (hasErrors && (hasAttempted || draft.lines[index].printed)) ? [index] : []
   );
   const checkLabel = t('editor.toCheck', { count: openLineIndexes.length });
   const isEdit = draft.source === 'saved';

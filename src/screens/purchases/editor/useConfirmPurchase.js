@@ -10,7 +10,7 @@ import { useConfirm, useToast } from '../../../widgets';
 import { loadDraftReview } from './useDraftReview';
 
 const countOpenLines = review =>
-  review.lines.filter(line => line.hasErrors || line.hasDoubts).length;
+  review.lines.filter(line => line.hasErrors || line.hasWarnings).length;
 
 /** Saves the draft once nothing is left to correct or accept; else calls `onProblem(review)`. */
 export const useConfirmPurchase = (draft, { onProblem, onSaved }) => {

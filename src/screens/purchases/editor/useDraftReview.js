@@ -7,7 +7,7 @@ import { useToday } from '../../../hooks/useToday';
 import { calculateDraftTotals, findDraftErrors } from '../../../purchasing/draftReview';
 import {
   findAttachmentOffer,
-  listLineDoubts,
+  listLineWarnings,
   listLineErrors,
 } from '../../../purchasing/lineReview';
 
@@ -29,7 +29,7 @@ const reviewDraft = (draft, { today, attachableBatches }) => {
       return {
         offer,
         hasErrors: listLineErrors(line).length > 0,
-        hasDoubts: Boolean(offer) || listLineDoubts(line, today).length > 0,
+        hasWarnings: Boolean(offer) || listLineWarnings(line, today).length > 0,
       };
     }),
   };

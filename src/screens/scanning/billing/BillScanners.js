@@ -38,8 +38,8 @@ export const BarcodeForBill = ({ sale, notice, onClose }) => {
   );
 };
 
-/** A doubtful expiry may be the manufacturing date, which must not refuse a sale. */
-const omitDoubtfulExpiry = pack =>
+/** An uncertain expiry may be the manufacturing date, which must not refuse a sale. */
+const omitUncertainExpiry = pack =>
   pack.lowConfidenceFields.includes('expiry') ? { ...pack, expiry: null } : pack;
 
 /** Reads a pack and adds it to the bill on a tap. */
@@ -50,7 +50,7 @@ export const PackForBill = ({ sale, notice, onClose }) => {
   const medicineId = scan.scannedPack?.medicineId;
 
   const [sellPack, isSelling] = useAsyncAction(async () => {
-    const pack = omitDoubtfulExpiry(scan.scannedPack);
+    const pack = omitUncertainExpiry(scan.scannedPack);
     if (medicineId) {
       await sale.sellMedicine(await getRow(database, 'medicines', medicineId), pack);
     } else {

@@ -16,24 +16,24 @@ const FORMATTERS = {
 const PackField = ({ field, pack, style }) => {
   const { t } = useTranslation('scanning');
   const value = pack?.[field] ?? null;
-  const isDoubtful = Boolean(pack?.lowConfidenceFields.includes(field));
+  const isUncertain = Boolean(pack?.lowConfidenceFields.includes(field));
   const label = t(`pack.fields.${field}`);
   const text = value === null ? t('pack.unread') : FORMATTERS[field](value);
   return (
     <View
       accessible
-      aria-label={[label, text, isDoubtful && t('reasons.checkPack')].filter(Boolean).join(', ')}
-      style={[styles.field, isDoubtful && styles.doubtful, style]}
+      aria-label={[label, text, isUncertain && t('reasons.checkPack')].filter(Boolean).join(', ')}
+      style={[styles.field, isUncertain && styles.uncertain, style]}
     >
       <Inline gap="xs">
-        <AppText variant="caption" color={isDoubtful ? 'warning' : 'secondaryText'}>
+        <AppText variant="caption" color={isUncertain ? 'warning' : 'secondaryText'}>
           {label}
         </AppText>
         {value !== null && (
           <AppIcon
-            name={isDoubtful ? 'alert-outline' : 'check-circle-outline'}
+            name={isUncertain ? 'alert-outline' : 'check-circle-outline'}
             size={14}
-            color={isDoubtful ? 'warning' : 'success'}
+            color={isUncertain ? 'warning' : 'success'}
           />
         )}
       </Inline>
@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   wide: { flexBasis: '100%' },
-  doubtful: { backgroundColor: colors.warningTint },
+  uncertain: { backgroundColor: colors.warningTint },
 });

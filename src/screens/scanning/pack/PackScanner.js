@@ -54,7 +54,7 @@ export const PackScanner = ({ scan, action, notice, idleAction, onEnterManually 
       )}
       {scannedPack?.lowConfidenceFields.length > 0 && (
         <AppText variant="small" color="warning">
-          {t('pack.doubtful')}
+          {t('pack.uncertain')}
         </AppText>
       )}
     </CameraPage>

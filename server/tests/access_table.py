@@ -131,4 +131,5 @@ CHANGE_ACCESS = {
     "supplier_payment.create": OWNER,
     "supplier_payment.reverse": OWNER,
     "supplier_return.create": OWNER,
+    "supplier_return.reverse": OWNER,
 }

@@ -17,7 +17,7 @@ export const assertValidAmount = (amountPaise, minimum = 1) => {
 /**
  * Returns a supplier's entries, newest first, each with the balance after it. `kind` is opening,
  * purchase, payment, return or credit. A positive `amountPaise` raises what the store owes; a
- * reversed payment is listed and does not count.
+ * reversed entry is listed and does not count.
  */
 export const listStatementEntries = (database, { supplierId, limit = -1, offset = 0 }) =>
   database.all(
@@ -36,7 +36,7 @@ export const listStatementEntries = (database, { supplierId, limit = -1, offset 
       FROM supplierPayments WHERE supplierId = ?
       UNION ALL
       SELECT id, iif(lines = '[]', 'credit', 'return'), businessDate, createdAt, number, note,
-        -totalPaise, 0
+        -totalPaise, reversedAt IS NOT NULL
       FROM supplierReturns WHERE supplierId = ?
     )
     ORDER BY date DESC, createdAt DESC, id DESC LIMIT ? OFFSET ?`,

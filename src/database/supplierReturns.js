@@ -110,3 +110,24 @@ export const saveSupplierReturn = (
     });
     return supplierReturn.id;
   });
+
+/** Undoes a return or credit note: its stock comes back. A second call does nothing. */
+export const reverseSupplierReturn = (context, { returnId }) =>
+  runWrite(context, async write => {
+    assertIsOwner(context.user);
+    const { lines, reversedAt } = await getSupplierReturn(write.tx, returnId);
+    if (reversedAt !== null) {
+      return;
+    }
+    await write.commit('supplier_return.reverse', {
+      supplierReturns: [{ id: returnId, reversedAt: write.now, reversedBy: context.user.id }],
+      stockMovements: lines.map(({ batchId, quantity }) =>
+        write.createMovement({
+          batchId,
+          quantityDelta: quantity,
+          kind: 'supplier_return_reversal',
+          sourceId: returnId,
+        })
+      ),
+    });
+  });

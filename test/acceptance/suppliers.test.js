@@ -1,5 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { saveSupplierReturn } from '../../src/database/supplierReturns';
+import { listSuppliers } from '../../src/database/suppliers';
 import { RouteName } from '../../src/navigation/routeNames';
 import { pressButton } from '../support/billingActions';
 import { addTestPurchase } from '../support/purchaseFixtures';
@@ -52,4 +54,27 @@ test('expired stock goes back to its supplier with a shareable note', async () =
   expect(html).toContain('Crepe 4&quot; &lt;b&gt;');
   expect(html).toContain('₹840.00');
   expect(await getBatchQuantity(app.context.database, app.arranged.batchIds[0])).toBe(0);
+});
+
+test('reversing a return brings back its stock and the balance', async () => {
+  const app = await renderOwnerApp(server, {
+    arrange: async context => {
+      const { supplierId, batchIds } = await addTestPurchase(context);
+      const lines = [{ batchId: batchIds[0], quantity: 4 }];
+      await saveSupplierReturn(context, { supplierId, lines, totalPaise: 34000 });
+      return lines[0];
+    },
+  });
+  await app.navigate(RouteName.SUPPLIERS);
+  await pressButton(/^Lotus Distributors, ₹500/);
+  await pressButton(/^Return NM/);
+  await pressButton('Reverse return');
+  await screen.findByText('Reverse this return of ₹340?');
+
+  await userEvent.press(screen.getAllByRole('button', { name: 'Reverse return' }).at(-1));
+
+  await screen.findAllByText('Reversed');
+  const { database } = app.context;
+  expect(await getBatchQuantity(database, app.arranged.batchId)).toBe(10);
+  expect(await listSuppliers(database)).toMatchObject([{ balancePaise: 84000 }]);
 });

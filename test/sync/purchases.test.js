@@ -1,3 +1,4 @@
+import { reverseSupplierReturn, saveSupplierReturn } from '../../src/database/supplierReturns';
 import { addTestPurchase, editTestPurchase } from '../support/purchaseFixtures';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { getBatchQuantity } from '../support/stockFixtures';
@@ -29,3 +30,19 @@ test.each([
     await checkInvariants(devices);
   }
 );
+
+test('a supplier return that two offline devices reverse restores its stock once', async () => {
+  const { first, devices } = await createStockedStore(server);
+  const { supplierId, batchIds } = await addTestPurchase(first.context);
+  const lines = [{ batchId: batchIds[0], quantity: 4 }];
+  const returnId = await saveSupplierReturn(first.context, { supplierId, lines, totalPaise: 100 });
+  await synchronizeDevices(devices);
+
+  for (const { context } of devices) {
+    await reverseSupplierReturn(context, { returnId });
+  }
+  await synchronizeDevices(devices);
+
+  expect(await getBatchQuantity(first.database, batchIds[0])).toBe(10);
+  await checkInvariants(devices);
+});

@@ -81,6 +81,7 @@ def _generate_return_rows(scope: ExportScope) -> Iterator[Cells]:
         select(SupplierReturn.__table__, Supplier.name, Supplier.gstin)
         .join(Supplier, match_reference(Supplier, SupplierReturn.supplier_id))
         .where(scope.match_period(SupplierReturn.business_date))
+        .where(SupplierReturn.reversed_at.is_(None))
         .order_by(SupplierReturn.business_date, SupplierReturn.created_at)
     )
     for row in stream_rows(scope.connection, statement):

@@ -65,6 +65,8 @@ class SupplierReturn(Authored, SyncedRecord):
     total_paise: Mapped[int]
     business_date: Mapped[date]
     note: Mapped[str | None]
+    reversed_at: Mapped[int | None]
+    reversed_by: Mapped[UUID | None]
 
 
 class SupplierItemAlias(Editable, SyncedRecord):

@@ -33,4 +33,12 @@ def settle_purchases(writer: StoreWriter, purchase_ids: set[UUID]) -> None:
 
 
 def settle_supplier_returns(writer: StoreWriter, return_ids: set[UUID]) -> None:
-    _settle_documents(writer, return_ids, SupplierReturn, SupplierReturnLine)
+    """Make a return's lines leave stock once, or not at all if it is reversed."""
+    statement = select(SupplierReturn.id).where(
+        SupplierReturn.store_id == writer.store_id,
+        match_any(SupplierReturn.id, return_ids),
+        SupplierReturn.reversed_at.is_not(None),
+    )
+    reversed_ids = set(writer.connection.scalars(statement))
+    _settle_documents(writer, return_ids - reversed_ids, SupplierReturn, SupplierReturnLine)
+    STOCK_LEDGER.settle_sources(writer, {return_id: {} for return_id in reversed_ids})

@@ -100,6 +100,22 @@ class SupplierReturnPayload(Payload):
         return {self.supplier_returns[0].id}
 
 
+class SupplierReturnReversal(TransitionRow):
+    record_class = SupplierReturn
+    author_column = "reversed_by"
+
+    reversed_at: Instant
+    reversed_by: UUID
+
+
+class SupplierReturnReversePayload(Payload):
+    supplier_returns: tuple[SupplierReturnReversal]
+    stock_movements: tuple[StockMovementRow, ...] = ()
+
+    def get_source_ids(self) -> set[UUID]:
+        return {self.supplier_returns[0].id}
+
+
 SUPPLIER_CHANGE_TYPES = [
     ChangeType("supplier.create", SupplierCreatePayload),
     ChangeType("supplier.update", SupplierUpdatePayload, is_owner_only=True),
@@ -108,6 +124,12 @@ SUPPLIER_CHANGE_TYPES = [
     ChangeType(
         "supplier_return.create",
         SupplierReturnPayload,
+        is_owner_only=True,
+        settle=settle_supplier_returns,
+    ),
+    ChangeType(
+        "supplier_return.reverse",
+        SupplierReturnReversePayload,
         is_owner_only=True,
         settle=settle_supplier_returns,
     ),

@@ -24,6 +24,7 @@ class StockMovementRow(LedgerRow):
         "sale_return",
         "purchase",
         "supplier_return",
+        "supplier_return_reversal",
         "entry",
         "count",
         "write_off",

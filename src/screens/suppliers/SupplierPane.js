@@ -3,14 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { listStatementEntries, reverseSupplierPayment } from '../../database/supplierLedger';
+import { listStatementEntries } from '../../database/supplierLedger';
 import { getSupplier } from '../../database/suppliers';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCallPhone } from '../../hooks/useCallPhone';
 import { useIsOwner } from '../../hooks/useIsOwner';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { useStoreContext } from '../../hooks/useStoreContext';
 import { RouteName } from '../../navigation/routeNames';
 import { spacing } from '../../theme';
 import {
@@ -24,7 +22,6 @@ import {
   Screen,
   SectionHeading,
   Stack,
-  useConfirm,
 } from '../../widgets';
 import { HistoryBanner } from '../reports/HistoryBanner';
 
@@ -33,13 +30,13 @@ import { ReturnNoteSheet } from './ReturnNoteSheet';
 import { StatementRow } from './StatementRow';
 import { SupplierMenu } from './SupplierMenu';
 import { SupplierSummary } from './SupplierSummary';
+import { useEntryReversal } from './useEntryReversal';
 
 const SupplierAccount = ({ supplier }) => {
   const { t } = useTranslation('suppliers');
   const navigation = useNavigation();
-  const context = useStoreContext();
   const isOwner = useIsOwner();
-  const confirm = useConfirm();
+  const reverseEntry = useEntryReversal();
   const callPhone = useCallPhone();
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
@@ -49,23 +46,15 @@ const SupplierAccount = ({ supplier }) => {
     [supplierId]
   );
 
-  const [reversePayment] = useAsyncAction(async entry => {
-    const isConfirmed = await confirm({
-      title: t('payment.reverseTitle', { amountPaise: -entry.amountPaise }),
-      message: t('payment.reverseMessage'),
-      confirmLabel: t('payment.reverse'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await reverseSupplierPayment(context, { paymentId: entry.id });
-    }
-  });
+  const getReversal = entry =>
+    isOwner && !entry.isReversed ? () => reverseEntry(entry) : undefined;
   const openEditor = params => navigation.navigate(RouteName.PURCHASE_EDITOR, params);
   const getEntryAction = entry =>
     ({
       purchase: () => openEditor({ purchaseId: entry.id }),
       return: () => setSheet({ kind: 'return', returnId: entry.id }),
-      payment: isOwner && !entry.isReversed ? () => reversePayment(entry) : undefined,
+      payment: getReversal(entry),
+      credit: getReversal(entry),
     })[entry.kind];
 
   const actions = (

@@ -6,7 +6,7 @@ import {
   recordSupplierPayment,
   reverseSupplierPayment,
 } from '../../../src/database/supplierLedger';
-import { saveSupplierReturn } from '../../../src/database/supplierReturns';
+import { reverseSupplierReturn, saveSupplierReturn } from '../../../src/database/supplierReturns';
 import { saveSupplier } from '../../../src/database/suppliers';
 import { addTestPurchase, editTestPurchase } from '../../support/purchaseFixtures';
 import { pickRow, withRow } from '../pickRow';
@@ -80,6 +80,10 @@ const returnRandomBatch = withRow(
   'supplierId IS NOT NULL'
 );
 
+const reverseRandomReturn = withRow('supplierReturns', ({ context }, { id }) =>
+  reverseSupplierReturn(context, { returnId: id })
+);
+
 const noteRandomShortage = ({ context, random }) =>
   saveShortage(context, { name: `Shortage ${random.getInteger(1, 5)}` });
 
@@ -96,6 +100,7 @@ export const operations = [
   { run: payRandomSupplier, weight: 1, isOwnerOnly: true },
   { run: reverseRandomPayment, weight: 1, isOwnerOnly: true },
   { run: returnRandomBatch, weight: 2, isOwnerOnly: true },
+  { run: reverseRandomReturn, weight: 1, isOwnerOnly: true },
   { run: ({ context }) => generateOrders(context), weight: 1, isOwnerOnly: true },
   { run: advanceRandomOrder, weight: 1, isOwnerOnly: true },
 ];

@@ -5,7 +5,10 @@ const SUPPLIER_AMOUNTS = {
     column: 'paidPaise',
     getAmount: row => `iif(${row}.reversedAt IS NULL, ${row}.amountPaise, 0)`,
   },
-  supplierReturns: { column: 'creditedPaise', getAmount: row => `${row}.totalPaise` },
+  supplierReturns: {
+    column: 'creditedPaise',
+    getAmount: row => `iif(${row}.reversedAt IS NULL, ${row}.totalPaise, 0)`,
+  },
 };
 
 const createTotalTriggers = ([table, { column, getAmount }]) => {
@@ -83,7 +86,9 @@ export const PURCHASE_STATEMENTS = [
     businessDate TEXT NOT NULL,
     note TEXT,
     createdAt INTEGER NOT NULL,
-    createdBy TEXT NOT NULL
+    createdBy TEXT NOT NULL,
+    reversedAt INTEGER,
+    reversedBy TEXT
   )`,
   'CREATE INDEX supplierReturnsBySupplier ON supplierReturns (supplierId, businessDate)',
 

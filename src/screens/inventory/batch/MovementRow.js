@@ -12,6 +12,7 @@ const ICONS_BY_KIND = {
   cancellation: 'close-circle-outline',
   sale_return: 'keyboard-return',
   supplier_return: 'truck-delivery-outline',
+  supplier_return_reversal: 'keyboard-return',
   count: 'counter',
   write_off: 'trash-can-outline',
   repack: 'swap-horizontal',

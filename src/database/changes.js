@@ -95,7 +95,7 @@ const createWrite = (context, tx, syncState) => {
     createMovement: fields => ({ id: createId(), ...fields, ...stamp }),
     /** @param {{customerId: string, amountPaise: number, kind: string, sourceId: string}} fields */
     createDuesEntry: fields => ({ id: createId(), ...fields, ...stamp }),
-    takeDocumentNumber: series => takeDocumentNumber(tx, series, syncState.deviceCode),
+    takeDocumentNumber: series => takeDocumentNumber(tx, series, syncState),
   };
 };
 

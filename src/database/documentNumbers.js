@@ -4,11 +4,12 @@ const SERIES_MARKERS = { bill: '', saleReturn: 'R', supplierReturn: 'D' };
 const MIN_SERIAL_LENGTH = 6;
 
 /**
- * Advances this device's counter and returns the next number, such as `NM-A1-004813`.
+ * Advances this device's counter and returns the next number, such as `NM-A1-004813`. An edited
+ * prefix applies once the server has accepted it, since a store with the same GSTIN may hold it.
  *
  * @param {keyof typeof SERIES_MARKERS} series
  */
-export const takeDocumentNumber = async (tx, series, deviceCode) => {
+export const takeDocumentNumber = async (tx, series, { deviceCode, acceptedInvoicePrefix }) => {
   if (deviceCode === null) {
     throw new RuleError('sync:errors.deviceNotRegistered');
   }
@@ -20,5 +21,5 @@ export const takeDocumentNumber = async (tx, series, deviceCode) => {
   );
   const marker = SERIES_MARKERS[series];
   const serial = String(lastNumber).padStart(MIN_SERIAL_LENGTH - marker.length, '0');
-  return `${invoicePrefix}-${deviceCode}-${marker}${serial}`;
+  return `${acceptedInvoicePrefix ?? invoicePrefix}-${deviceCode}-${marker}${serial}`;
 };

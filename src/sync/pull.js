@@ -6,11 +6,18 @@ import { getSyncState, updateSyncState } from '../database/syncState';
 
 import { overlayLocalChanges } from './overlay';
 
+/** The `stores` row also shows a prefix that the server may yet refuse, so numbering uses this. */
+const recordAcceptedPrefix = (tx, { columns, values: [store] }) =>
+  updateSyncState(tx, { acceptedInvoicePrefix: store[columns.indexOf('invoicePrefix')] });
+
 /** Writes a page's rows. Tables and columns that only a newer app version has are skipped. */
 const writePage = async (tx, rowsByTable) => {
   const tables = Object.keys(rowsByTable);
   if (tables.length === 0) {
     return;
+  }
+  if (rowsByTable.stores) {
+    await recordAcceptedPrefix(tx, rowsByTable.stores);
   }
   overlayLocalChanges(rowsByTable, await listUnacknowledgedChanges(tx));
   for (const table of tables) {

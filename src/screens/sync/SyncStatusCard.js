@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { useStoreProfile } from '../../hooks/useStoreProfile';
 import { formatCount, formatDateTime } from '../../localization';
 import { selectSyncStatus, selectSyncSummary } from '../../slices/syncStatus';
 import {
@@ -27,7 +26,6 @@ const APPEARANCES = {
 /** Where sync stands. `syncState` is the database's row of that name. */
 export const SyncStatusCard = ({ syncState }) => {
   const { t } = useTranslation('sync');
-  const { invoicePrefix } = useStoreProfile();
   const { unsentCount, failedCount } = useSelector(selectSyncStatus);
   const summary = useSelector(selectSyncSummary);
   const attentionStatus = failedCount > 0 ? 'failed' : 'error';
@@ -53,7 +51,10 @@ export const SyncStatusCard = ({ syncState }) => {
             label={t('lastSync')}
             value={lastSyncedAt ? formatDateTime(lastSyncedAt) : t('never')}
           />
-          <ValueRow label={t('deviceCode')} value={`${invoicePrefix}-${deviceCode}`} />
+          <ValueRow
+            label={t('deviceCode')}
+            value={`${syncState.acceptedInvoicePrefix}-${deviceCode}`}
+          />
         </Stack>
         {historyCursor > 0 && (
           <ProgressMeter fraction={1 - historyCursor / historyBoundary} label={t('history')} />

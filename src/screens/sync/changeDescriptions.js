@@ -33,7 +33,10 @@ export const getReasonMessage = (reasonCode, t) =>
   t([`sync:reasons.${reasonCode}`, 'sync:reasons.unknown']);
 
 /** Returns the `navigate` arguments of the screen that corrects a refused change, or null. */
-export const getCorrectionRoute = ({ payload, reasonDetail }) => {
+export const getCorrectionRoute = ({ payload, reasonCode, reasonDetail }) => {
+  if (reasonCode === 'invoice_prefix_taken') {
+    return [RouteName.INVOICE_SETTINGS];
+  }
   const [, refusedTable, refusedIndex = 0] = REFUSED_ROW_PATTERN.exec(reasonDetail ?? '') ?? [];
   const editor = EDITORS.find(({ table }) =>
     refusedTable ? table === refusedTable : table in payload

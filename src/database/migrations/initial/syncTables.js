@@ -4,6 +4,7 @@ export const SYNC_STATEMENTS = [
     installationId TEXT,
     deviceId TEXT,
     deviceCode TEXT,
+    acceptedInvoicePrefix TEXT,
     epoch TEXT,
     cursor INTEGER NOT NULL DEFAULT 0,
     historyBoundary INTEGER NOT NULL DEFAULT 0,

@@ -31,7 +31,7 @@ export const createApiClient = ({ apiUrl, tokenStore, onSessionExpired, axiosOpt
     try {
       const { data } = await publicApi.post('/auth/refresh', { refreshToken: tokens.refreshToken });
       if (await isCurrent(tokens)) {
-        await tokenStore.saveTokens(data);
+        await tokenStore.saveRefreshedTokens(data);
       }
     } catch (error) {
       if (getResponseStatus(error) === UNAUTHORIZED) {
@@ -46,6 +46,7 @@ export const createApiClient = ({ apiUrl, tokenStore, onSessionExpired, axiosOpt
   api.interceptors.request.use(async config => {
     const tokens = await tokenStore.getTokens();
     config.getSentTokens = () => tokens;
+    config.sessionNumber = tokenStore.getSessionNumber();
     if (tokens) {
       config.headers.setAuthorization(`Bearer ${tokens.accessToken}`);
     }
@@ -64,6 +65,10 @@ export const createApiClient = ({ apiUrl, tokenStore, onSessionExpired, axiosOpt
     if (await isCurrent(tokens)) {
       activeRefresh ??= refreshTokens(tokens);
       await activeRefresh;
+    }
+    // One user's request must not be repeated with the token of the next.
+    if (error.config.sessionNumber !== tokenStore.getSessionNumber()) {
+      throw error;
     }
     return api.request({ ...error.config, isRetry: true });
   });

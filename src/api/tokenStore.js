@@ -5,6 +5,11 @@ const KEYCHAIN_KEY = 'tokens';
 /** Keeps the session's tokens in the keychain, and a copy in memory. */
 export const createTokenStore = keychain => {
   let cachedTokens;
+  let sessionNumber = 0;
+  const storeTokens = async ({ accessToken, refreshToken }) => {
+    cachedTokens = { accessToken, refreshToken };
+    await keychain.setSecret(KEYCHAIN_KEY, JSON.stringify(cachedTokens));
+  };
   return {
     /** @returns {Promise<Tokens|null>} */
     getTokens: async () => {
@@ -15,11 +20,15 @@ export const createTokenStore = keychain => {
       }
       return cachedTokens;
     },
-    saveTokens: async ({ accessToken, refreshToken }) => {
-      cachedTokens = { accessToken, refreshToken };
-      await keychain.setSecret(KEYCHAIN_KEY, JSON.stringify(cachedTokens));
+    /** Changes at every sign-in and sign-out, but not at a refresh. */
+    getSessionNumber: () => sessionNumber,
+    saveTokens: tokens => {
+      sessionNumber += 1;
+      return storeTokens(tokens);
     },
+    saveRefreshedTokens: storeTokens,
     clearTokens: async () => {
+      sessionNumber += 1;
       cachedTokens = null;
       await keychain.removeSecret(KEYCHAIN_KEY);
     },

@@ -13,7 +13,8 @@ export const previewCancellation = async (database, { billId }) => {
        bills.paidPaise + coalesce(sum(max(creditedPaise - excessPaise, 0)), 0) - bills.totalPaise
          AS duesDeltaPaise
      FROM bills LEFT JOIN saleReturns ON saleReturns.billId = bills.id
-     WHERE bills.id = ? GROUP BY bills.id`,
+     WHERE bills.id = ? AND EXISTS (SELECT 1 FROM billLines WHERE billLines.billId = bills.id)
+     GROUP BY bills.id`,
     [billId]
   );
   if (!balance) {

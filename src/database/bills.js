@@ -1,6 +1,10 @@
+import { addDueAmounts } from './billDues';
 import { createDateCondition, createSearchCondition } from './billSearch';
 
-/** Returns a bill with its `lines` and the names of its authors, or null. */
+/**
+ * Returns a bill with its `lines` and the names of its authors, or null until this device has all
+ * of it: a bill that changes during a first download arrives before its lines and its returns.
+ */
 export const getBill = async (database, { billId }) => {
   const bill = await database.get(
     `SELECT bills.*,
@@ -16,7 +20,7 @@ export const getBill = async (database, { billId }) => {
     'SELECT * FROM billLines WHERE billId = ? ORDER BY position, id',
     [billId]
   );
-  return { ...bill, lines };
+  return lines.length > 0 ? { ...bill, lines } : null;
 };
 
 export const isBillSaved = async (database, { billId }) =>
@@ -24,9 +28,9 @@ export const isBillSaved = async (database, { billId }) =>
 
 /**
  * Returns one page of bills, newest first. `today` supplies the year of a `query` such as `11 Jan`.
- * Payments are not tied to bills, so `duePaise` is the unpaid part capped at the customer's dues.
+ * `duePaise` is what remains to be paid on each.
  */
-export const listBills = (
+export const listBills = async (
   database,
   { query = '', today = '', customerId, startDate, endDate, limit, offset = 0 }
 ) => {
@@ -37,13 +41,11 @@ export const listBills = (
   ].filter(Boolean);
   const whereClause = conditions.map(condition => condition.sql).join(' AND ') || 'TRUE';
   const order = conditions[0]?.order ?? 'createdAt DESC, rowid DESC';
-  return database.all(
+  const bills = await database.all(
     `SELECT id, number, createdAt, businessDate, customerId, totalPaise, paidPaise, mode, status,
-       json_extract(buyer, '$.name') AS buyerName,
-       min(totalPaise - paidPaise, max(0, coalesce(
-         (SELECT duesPaise FROM customers WHERE id = customerId), 0
-       ))) AS duePaise
+       json_extract(buyer, '$.name') AS buyerName
      FROM bills WHERE ${whereClause} ORDER BY ${order} LIMIT ? OFFSET ?`,
     [...conditions.flatMap(condition => condition.parameters), limit, offset]
   );
+  return addDueAmounts(database, bills);
 };

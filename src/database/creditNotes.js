@@ -25,5 +25,5 @@ export const getCreditNote = async (database, { saleReturnId }) => {
      WHERE returned.saleReturnId = ? ORDER BY sold.position`,
     [saleReturnId]
   );
-  return { ...saleReturn, bill, lines };
+  return lines.length > 0 ? { ...saleReturn, bill, lines } : null;
 };

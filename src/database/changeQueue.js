@@ -44,12 +44,11 @@ export const listUnacknowledgedChanges = async database => {
   return changes.map(parseChange);
 };
 
-/** @returns {Promise<{unsentCount: number, failedCount: number, pendingCount: number}>} */
+/** @returns {Promise<{unsentCount: number, failedCount: number}>} */
 export const countUnacknowledgedChanges = database =>
   database.get(
     `SELECT count(*) AS unsentCount,
-       count(*) FILTER (WHERE status = 'failed') AS failedCount,
-       count(*) FILTER (WHERE status = 'pending') AS pendingCount
+       count(*) FILTER (WHERE status = 'failed') AS failedCount
      FROM (
        SELECT status FROM pendingChanges WHERE ${UNACKNOWLEDGED_CONDITION}
        UNION ALL SELECT status FROM files WHERE status IN ('pending', 'failed')

@@ -4,7 +4,14 @@ import { cacheDownloadedFile, getNextPendingFile, hasFile, setFileStatus } from 
 import { getStoreProfile } from '../database/storeProfile';
 
 const NOT_FOUND = 404;
-const REFUSAL_STATUSES = [403, 413, 422];
+const FORBIDDEN = 403;
+const BODY_REFUSAL_STATUSES = [413, 422];
+
+/** A 403 without a code comes from a proxy or firewall, so the upload is tried again. */
+const isRefusal = error =>
+  getResponseStatus(error) === FORBIDDEN
+    ? Boolean(getResponseCode(error))
+    : BODY_REFUSAL_STATUSES.includes(getResponseStatus(error));
 
 const uploadFile = async ({ api, database, storeId, files }, { id, mimeType, base64 }) => {
   try {
@@ -12,7 +19,7 @@ const uploadFile = async ({ api, database, storeId, files }, { id, mimeType, bas
     await putFile(api, storeId, id, formDataPart);
     await setFileStatus(database, id, 'stored');
   } catch (error) {
-    if (!REFUSAL_STATUSES.includes(getResponseStatus(error))) {
+    if (!isRefusal(error)) {
       throw error;
     }
     await setFileStatus(database, id, 'failed', getResponseCode(error));

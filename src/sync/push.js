@@ -73,7 +73,8 @@ const sendBatch = async (session, batch) => {
     return (await postChanges(session.api, session.scope, changes)).results;
   } catch (error) {
     const status = getResponseStatus(error);
-    if (status === FORBIDDEN) {
+    // A 403 without a code comes from a proxy or firewall, and says nothing about the changes.
+    if (status === FORBIDDEN && getResponseCode(error)) {
       return batch.map(() => describeRefusal(error));
     }
     if (!BODY_REFUSAL_STATUSES.includes(status)) {

@@ -63,12 +63,14 @@ export const startSyncScheduler = ({ database, syncClient, onStatus }) => {
     }
   };
 
-  let previousPendingCount = 0;
+  // Waiting changes count too: each sync makes them pending again, which must not start another.
+  let previousSendableCount = 0;
   const reportQueue = async () => {
-    const { pendingCount, ...counts } = await countUnacknowledgedChanges(database);
+    const counts = await countUnacknowledgedChanges(database);
     reportStatus(counts);
-    const hasNewChanges = pendingCount > previousPendingCount;
-    previousPendingCount = pendingCount;
+    const sendableCount = counts.unsentCount - counts.failedCount;
+    const hasNewChanges = sendableCount > previousSendableCount;
+    previousSendableCount = sendableCount;
     if (hasNewChanges) {
       requestSync();
     }

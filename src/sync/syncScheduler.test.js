@@ -75,3 +75,26 @@ test('a stopped scheduler does not sync again', async () => {
   await jest.advanceTimersByTimeAsync(600_000);
   expect(synchronize).toHaveBeenCalledTimes(1);
 });
+
+test('resending changes that keep waiting does not start another sync', async () => {
+  const { database } = context;
+  const setStatus = (newStatus, condition) =>
+    database.transaction(tx =>
+      tx.run(`UPDATE pendingChanges SET status = ? WHERE ${condition}`, [newStatus])
+    );
+  await saveDoctor(context, { name: 'Dr Rao' });
+  await saveDoctor(context, { name: 'Dr Sen' });
+  await setStatus('waiting', 'true');
+  synchronize.mockImplementation(async () => {
+    await setStatus('pending', 'true');
+    await new Promise(resolve => setTimeout(resolve, 100));
+    await setStatus('waiting', 'true');
+  });
+
+  await startScheduler();
+  await jest.advanceTimersByTimeAsync(1000);
+  synchronize.mockClear();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(synchronize).not.toHaveBeenCalled();
+});

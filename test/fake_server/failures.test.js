@@ -1,3 +1,5 @@
+import { AxiosError } from 'axios';
+
 import { signUpOwner } from '../../dev/headless/accounts';
 import { REQUEST_TIMEOUT_MS } from '../../src/api/apiClient';
 import { saveDoctor } from '../../src/database/doctors';
@@ -85,4 +87,13 @@ test('a refused batch is split, so that only the refused change fails', async ()
   await server.queueFaults('invalid', 'invalid');
   await device.synchronize();
   expect(await listStatuses()).toEqual([['failed', 'invalid_request']]);
+});
+
+test('a 403 from a proxy, which has no reason, leaves the change pending', async () => {
+  const response = { status: 403, data: '<html>Blocked</html>' };
+  device.transport.chooseFault = config => {
+    throw new AxiosError('Forbidden', AxiosError.ERR_BAD_REQUEST, config, null, response);
+  };
+  await expect(device.synchronize()).rejects.toThrow('Forbidden');
+  expect(await listStatuses()).toEqual([['pending', null]]);
 });

@@ -64,3 +64,11 @@ test('an appointment is cancelled from its form', async () => {
 
   expect(await findButton(/Asha Verma, Cancelled$/)).toBeOnTheScreen();
 });
+
+test('the calendar collapses to the seven days of a week', async () => {
+  await openAppointments();
+
+  await pressButton(/show one week$/);
+
+  expect(screen.getAllByRole('button', { name: /, 0 appointments$/ })).toHaveLength(7);
+});

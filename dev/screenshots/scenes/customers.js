@@ -22,7 +22,7 @@ export const scenes = [
     await capture('buyers');
     await press('Appointments');
     await waitForText('No appointments ahead');
-    await waitForText('28');
+    await waitForText('Sun');
   }),
   createScene('buyers', 'owner', async ({ press, fill, waitForText, capture }) => {
     await waitForText('Total outstanding');

@@ -47,6 +47,7 @@ export const BranchStockResults = ({ searchText }) => {
       empty={
         <EmptyState
           icon="magnify"
+          tone="neutral"
           title={t('dashboard.noStockTitle')}
           message={t('dashboard.noStockMessage', { searchText: sentText })}
         />

@@ -17,12 +17,15 @@ const loadInstallationId = async keychain => {
   return installationId;
 };
 
-const createCorrectedClock = (deviceClock, initialOffsetMs) => {
-  let offsetMs = initialOffsetMs;
+const createCorrectedClock = (deviceClock, { clockOffsetMs, lastSyncedAt }) => {
+  let offsetMs = clockOffsetMs;
+  // A flat battery can reset the device's clock by years, but this time has certainly passed.
+  let lastServerTime = lastSyncedAt ?? 0;
   return {
-    now: () => deviceClock.now() + offsetMs,
+    now: () => Math.max(deviceClock.now() + offsetMs, lastServerTime),
     /** Returns the new offset from the device's clock. */
     setServerTime: serverTime => {
+      lastServerTime = serverTime;
       offsetMs = serverTime - deviceClock.now();
       return offsetMs;
     },
@@ -48,7 +51,7 @@ const openStoreFile = async (services, storeId) => {
   return {
     storeId,
     database,
-    clock: createCorrectedClock(services.clock, state.clockOffsetMs),
+    clock: createCorrectedClock(services.clock, state),
     runExclusively: createSerialQueue(),
   };
 };

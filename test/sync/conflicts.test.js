@@ -3,6 +3,8 @@ import { saveCustomer } from '../../src/database/customers';
 import { saveMedicine } from '../../src/database/medicineEdits';
 import { getStockedMedicine } from '../../src/database/medicines';
 import { getRow } from '../../src/database/rows';
+import { countBatch } from '../../src/database/stockAdjustments';
+import { addStock } from '../../src/database/stockEntries';
 import { listShortfalls } from '../../src/database/syncConflicts';
 import { sellBatches } from '../support/billing';
 import { setUpTestServer } from '../support/setUpTestServer';
@@ -60,4 +62,40 @@ test("the later edit wins although its device's clock is a day slow", async () =
   await synchronizeDevices([second, first]);
 
   expect((await getRow(first.database, 'medicines', medicineId)).rack).toBe('Later');
+});
+
+describe.each([
+  ['first', devices => devices],
+  ['last', devices => [...devices].reverse()],
+])('if the earlier of two offline changes syncs %s', (order, arrangeDevices) => {
+  const getLaterContext = (earlierDevice, { context }) => ({
+    ...context,
+    clock: { now: () => earlierDevice.context.clock.now() + 10 },
+  });
+
+  test('a count of 900 stands against a sale of 100 from 1,000', async () => {
+    const { first, second, devices, batchId } = await createStockedStore(server, 1000);
+    await sellBatches(first.context, [{ batchId, quantity: 100 }]);
+    await countBatch(getLaterContext(first, second), { batchId, countedQuantity: 900 });
+
+    await synchronizeDevices(arrangeDevices(devices));
+
+    expect(await getBatchQuantity(first.database, batchId)).toBe(900);
+    await checkInvariants(devices);
+  });
+
+  test("a stock entry that sets a medicine's rack keeps an edit of its schedule", async () => {
+    const { first, second, devices, medicineId } = await createStockedStore(server);
+    await saveMedicine(first.context, { id: medicineId, schedule: 'H1' });
+    await addStock(getLaterContext(first, second), {
+      medicine: { id: medicineId, rack: 'C4' },
+      batch: { batchNo: 'B2', expiry: '2099-12-31', mrpPaise: 11200 },
+      quantity: 5,
+    });
+
+    await synchronizeDevices(arrangeDevices(devices));
+
+    const medicine = await getRow(first.database, 'medicines', medicineId);
+    expect(medicine).toMatchObject({ schedule: 'H1', rack: 'C4' });
+  });
 });

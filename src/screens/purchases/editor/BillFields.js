@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { matchDraftLines } from '../../../database/purchaseMatching';
 import { getRow } from '../../../database/rows';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useIsHistoryDownloading } from '../../../hooks/useIsHistoryDownloading';
 import { useIsTablet } from '../../../hooks/useIsTablet';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
 import { useStoreContext } from '../../../hooks/useStoreContext';
@@ -17,6 +18,7 @@ export const BillFields = ({ draft, errors, repeatedPurchase, actions }) => {
   const { t } = useTranslation('purchases');
   const { database } = useStoreContext();
   const today = useToday();
+  const isHistoryDownloading = useIsHistoryDownloading();
   const [isPicking, setIsPicking] = useState(false);
   const { supplierId, printedSupplier } = draft;
   const { data: supplier } = useLiveQuery(
@@ -72,6 +74,9 @@ export const BillFields = ({ draft, errors, repeatedPurchase, actions }) => {
         </FieldRow>
       </FieldGroup>
       {repeatedPurchase && <Banner message={t('editor.repeated', repeatedPurchase)} />}
+      {isHistoryDownloading && (
+        <Banner icon="cloud-download-outline" message={t('editor.historyDownloading')} />
+      )}
       {isPicking && (
         <SupplierPickerSheet
           suggestion={supplierId ? null : printedSupplier}

@@ -1,5 +1,6 @@
 import { RuleError } from '../domain/errors';
 import { createId } from '../domain/ids';
+import { isIntegerInRange } from '../domain/integers';
 import { MAX_AMOUNT_PAISE } from '../domain/money';
 import { assertIsOwner } from '../domain/roles';
 import { runWrite } from './changes';
@@ -21,7 +22,7 @@ export const getPayment = (database, { paymentId }) =>
  */
 export const recordPayment = (context, { customerId, amountPaise, mode, businessDate, note }) =>
   runWrite(context, async write => {
-    if (!Number.isInteger(amountPaise) || amountPaise <= 0 || amountPaise > MAX_AMOUNT_PAISE) {
+    if (!isIntegerInRange(amountPaise, 1, MAX_AMOUNT_PAISE)) {
       throw new RuleError('customers:errors.invalidAmount');
     }
     if (businessDate > write.today) {

@@ -1,5 +1,6 @@
 import { RuleError } from '../domain/errors';
 import { createId } from '../domain/ids';
+import { isIntegerInRange } from '../domain/integers';
 import { MAX_AMOUNT_PAISE } from '../domain/money';
 import { assertIsOwner } from '../domain/roles';
 
@@ -9,7 +10,7 @@ import { getRow } from './rows';
 export const SUPPLIER_PAYMENT_MODES = ['cash', 'upi', 'bank', 'cheque', 'card'];
 
 export const assertValidAmount = (amountPaise, minimum = 1) => {
-  if (!Number.isInteger(amountPaise) || amountPaise < minimum || amountPaise > MAX_AMOUNT_PAISE) {
+  if (!isIntegerInRange(amountPaise, minimum, MAX_AMOUNT_PAISE)) {
     throw new RuleError('suppliers:errors.invalidAmount');
   }
 };

@@ -1,6 +1,7 @@
 import { calculateBillTotals, sumGross } from './billTotals';
 import { MAX_CART_LINES, findLineBatch, haveSameBatch, sumBatchQuantity } from './cart';
 import { getGstinStateCode } from './gst';
+import { isIntegerInRange } from './integers';
 import { BASIS_POINTS_PER_WHOLE, MAX_AMOUNT_PAISE } from './money';
 import { MAX_QUANTITY } from './quantity';
 import { hasOwnerRole } from './roles';
@@ -16,9 +17,6 @@ const REGISTERED_SCHEDULES = ['H1', 'X'];
  */
 
 const createProblem = (type, details = {}) => ({ type, details });
-
-const isIntegerInRange = (value, minimum, maximum) =>
-  Number.isInteger(value) && value >= minimum && value <= maximum;
 
 /** Returns the largest discount that `user` may give, in basis points. */
 export const getDiscountLimit = (store, user) =>

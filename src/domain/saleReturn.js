@@ -1,5 +1,6 @@
 import { sliceLineFigures } from './billTotals';
 import { RuleError } from './errors';
+import { isIntegerInRange } from './integers';
 import { roundToRupee, sumField } from './money';
 
 /**
@@ -15,7 +16,7 @@ const sliceItem = (billLines, { position, quantity, isRestocked }) => {
   const soldLines = billLines.filter(line => line.position === position);
   const returnableQuantity =
     sumField(soldLines, 'quantity') - sumField(soldLines, 'returnedQuantity');
-  if (!Number.isInteger(quantity) || quantity < 0 || quantity > returnableQuantity) {
+  if (!isIntegerInRange(quantity, 0, returnableQuantity)) {
     throw new RuleError('returns:errors.aboveReturnable', { name: soldLines[0]?.name });
   }
   let remainingQuantity = quantity;

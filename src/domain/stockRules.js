@@ -1,17 +1,15 @@
 import { RuleError } from './errors';
+import { isIntegerInRange } from './integers';
 import { MAX_QUANTITY, MAX_UNITS_PER_PACK } from './quantity';
 
-const isIntegerBetween = (value, minimum, maximum) =>
-  Number.isInteger(value) && value >= minimum && value <= maximum;
-
 export const assertValidQuantity = (quantity, minimum = 1) => {
-  if (!isIntegerBetween(quantity, minimum, MAX_QUANTITY)) {
+  if (!isIntegerInRange(quantity, minimum, MAX_QUANTITY)) {
     throw new RuleError('inventory:errors.invalidQuantity', { minimum, maximum: MAX_QUANTITY });
   }
 };
 
 export const assertValidPackSize = unitsPerPack => {
-  if (!isIntegerBetween(unitsPerPack, 1, MAX_UNITS_PER_PACK)) {
+  if (!isIntegerInRange(unitsPerPack, 1, MAX_UNITS_PER_PACK)) {
     throw new RuleError('inventory:errors.invalidPackSize', { maximum: MAX_UNITS_PER_PACK });
   }
 };

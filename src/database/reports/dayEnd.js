@@ -1,6 +1,7 @@
 import { calculateExpectedCash } from '../../domain/dayEnd';
 import { RuleError } from '../../domain/errors';
 import { createId, deriveId } from '../../domain/ids';
+import { isIntegerInRange } from '../../domain/integers';
 import { MAX_AMOUNT_PAISE } from '../../domain/money';
 import { getRangeTimes } from '../../domain/reportPeriods';
 import { assertIsOwner } from '../../domain/roles';
@@ -79,8 +80,7 @@ export const listUserDays = async (database, { date, viewer }) => {
 };
 
 const assertValidAmount = (amountPaise, minimumPaise) => {
-  const isInRange = amountPaise >= minimumPaise && amountPaise <= MAX_AMOUNT_PAISE;
-  if (!Number.isInteger(amountPaise) || !isInRange) {
+  if (!isIntegerInRange(amountPaise, minimumPaise, MAX_AMOUNT_PAISE)) {
     throw new RuleError('common:validation.money');
   }
 };

@@ -1,7 +1,7 @@
 import { createUserActions } from './userActions';
 
-const ACTION_TIMEOUT_MS = 15_000;
-const LOAD_TIMEOUT_MS = 30_000;
+const ACTION_TIMEOUT_MS = 30_000;
+const LOAD_TIMEOUT_MS = 60_000;
 
 /** Screen sizes in points, with the status bar and home bar of a typical device of that size. */
 export const SCREENS_BY_SIZE = {

@@ -22,7 +22,7 @@ export const scenes = [
     await capture('buyers');
     await press('Appointments');
     await waitForText('No appointments ahead');
-    await waitForText('Sun');
+    await waitForText(/^\w{3} \d{4}$/);
   }),
   createScene('buyers', 'owner', async ({ press, fill, waitForText, capture }) => {
     await waitForText('Total outstanding');

@@ -10,7 +10,7 @@ export const pickRow = async ({ context, random }, table, condition = 'true') =>
 };
 
 /** Returns an operation that calls `run(scope, row)` with a picked row, if there is one. */
-export const withRow = (table, run, condition) => async scope => {
+export const createRowOperation = (table, run, condition) => async scope => {
   const row = await pickRow(scope, table, condition);
   if (row) {
     await run(scope, row);

@@ -4,16 +4,16 @@ import { recordPayment, reversePayment } from '../../../src/database/payments';
 import { getReturnableBill, saveSaleReturn } from '../../../src/database/saleReturns';
 import { countReturnableUnits, mergeReturnableLines } from '../../../src/domain/saleReturn';
 import { TENDER_MODES } from '../../../src/domain/tenders';
-import { withRow } from '../pickRow';
+import { createRowOperation } from '../pickRow';
 
 const addCustomerWithDues = ({ context, random }) =>
   saveCustomer(context, { name: 'Old account', openingDuesPaise: random.getInteger(1, 90000) });
 
-const editOpeningDues = withRow('customers', ({ context, random }, { id }) =>
+const editOpeningDues = createRowOperation('customers', ({ context, random }, { id }) =>
   saveCustomer(context, { id, openingDuesPaise: random.getInteger(-5000, 90000) })
 );
 
-const payDues = withRow('customers', ({ context, random }, { id }) =>
+const payDues = createRowOperation('customers', ({ context, random }, { id }) =>
   recordPayment(context, {
     customerId: id,
     amountPaise: random.getInteger(1, 50000),
@@ -21,11 +21,11 @@ const payDues = withRow('customers', ({ context, random }, { id }) =>
   })
 );
 
-const reverseRandomPayment = withRow('payments', ({ context }, { id }) =>
+const reverseRandomPayment = createRowOperation('payments', ({ context }, { id }) =>
   reversePayment(context, { paymentId: id })
 );
 
-const returnItems = withRow('bills', async ({ context, random }, { id: billId }) => {
+const returnItems = createRowOperation('bills', async ({ context, random }, { id: billId }) => {
   const bill = await getReturnableBill(context.database, { billId });
   const items = mergeReturnableLines(bill.lines).map(line => ({
     position: line.position,
@@ -35,11 +35,11 @@ const returnItems = withRow('bills', async ({ context, random }, { id: billId })
   await saveSaleReturn(context, { billId, items });
 });
 
-const bookAppointment = withRow('customers', ({ context }, { id }) =>
+const bookAppointment = createRowOperation('customers', ({ context }, { id }) =>
   saveAppointment(context, { customerId: id, scheduledAt: context.clock.now() })
 );
 
-const changeAppointmentStatus = withRow('appointments', ({ context, random }, { id }) =>
+const changeAppointmentStatus = createRowOperation('appointments', ({ context, random }, { id }) =>
   saveAppointment(context, { id, status: random.pickItem(APPOINTMENT_STATUSES) })
 );
 

@@ -1,12 +1,12 @@
 import { saveCustomer } from '../../../src/database/customers';
 import { saveDoctor } from '../../../src/database/doctors';
 import { updateStoreProfile } from '../../../src/database/storeProfile';
-import { withRow } from '../pickRow';
+import { createRowOperation } from '../pickRow';
 
 const addCustomer = ({ context, random }) =>
   saveCustomer(context, { name: `Customer ${random.getInteger(1, 9999)}` });
 
-const editCustomer = withRow('customers', ({ context, random }, { id }) =>
+const editCustomer = createRowOperation('customers', ({ context, random }, { id }) =>
   saveCustomer(context, { id, address: `${random.getInteger(1, 99)} Station Road` })
 );
 

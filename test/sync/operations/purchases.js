@@ -9,7 +9,7 @@ import {
 import { reverseSupplierReturn, saveSupplierReturn } from '../../../src/database/supplierReturns';
 import { saveSupplier } from '../../../src/database/suppliers';
 import { addTestPurchase, editTestPurchase } from '../../support/purchaseFixtures';
-import { pickRow, withRow } from '../pickRow';
+import { pickRow, createRowOperation } from '../pickRow';
 
 const HAS_LINES = "lines != '[]'";
 
@@ -34,7 +34,7 @@ const addRandomPurchase = async scope => {
   await addTestPurchase(scope.context, { lines, ...(supplier && { supplierId: supplier.id }) });
 };
 
-const editRandomPurchase = withRow(
+const editRandomPurchase = createRowOperation(
   'purchases',
   ({ context, random }, { id }) =>
     editTestPurchase(
@@ -49,15 +49,15 @@ const editRandomPurchase = withRow(
   HAS_LINES
 );
 
-const cancelRandomPurchase = withRow('purchases', ({ context }, { id }) =>
+const cancelRandomPurchase = createRowOperation('purchases', ({ context }, { id }) =>
   cancelPurchase(context, { purchaseId: id })
 );
 
-const renameRandomSupplier = withRow('suppliers', ({ context, random }, { id }) =>
+const renameRandomSupplier = createRowOperation('suppliers', ({ context, random }, { id }) =>
   saveSupplier(context, { id, name: `Supplier ${random.getInteger(1, 9999)}` })
 );
 
-const payRandomSupplier = withRow('suppliers', ({ context, random }, { id }) =>
+const payRandomSupplier = createRowOperation('suppliers', ({ context, random }, { id }) =>
   recordSupplierPayment(context, {
     supplierId: id,
     amountPaise: random.getInteger(1, 99999),
@@ -65,11 +65,11 @@ const payRandomSupplier = withRow('suppliers', ({ context, random }, { id }) =>
   })
 );
 
-const reverseRandomPayment = withRow('supplierPayments', ({ context }, { id }) =>
+const reverseRandomPayment = createRowOperation('supplierPayments', ({ context }, { id }) =>
   reverseSupplierPayment(context, { paymentId: id })
 );
 
-const returnRandomBatch = withRow(
+const returnRandomBatch = createRowOperation(
   'batches',
   ({ context, random }, { id, supplierId }) =>
     saveSupplierReturn(context, {
@@ -80,14 +80,14 @@ const returnRandomBatch = withRow(
   'supplierId IS NOT NULL'
 );
 
-const reverseRandomReturn = withRow('supplierReturns', ({ context }, { id }) =>
+const reverseRandomReturn = createRowOperation('supplierReturns', ({ context }, { id }) =>
   reverseSupplierReturn(context, { returnId: id })
 );
 
-const noteRandomShortage = ({ context, random }) =>
+const saveRandomShortage = ({ context, random }) =>
   saveShortage(context, { name: `Shortage ${random.getInteger(1, 5)}` });
 
-const advanceRandomOrder = withRow('orders', ({ context, random }, { id }) =>
+const advanceRandomOrder = createRowOperation('orders', ({ context, random }, { id }) =>
   updateOrder(context, { orderId: id, status: random.pickItem(['sent', 'cancelled']) })
 );
 
@@ -95,7 +95,7 @@ export const operations = [
   { run: addRandomPurchase, weight: 5 },
   { run: editRandomPurchase, weight: 5 },
   { run: cancelRandomPurchase, weight: 1 },
-  { run: noteRandomShortage, weight: 1 },
+  { run: saveRandomShortage, weight: 1 },
   { run: renameRandomSupplier, weight: 1, isOwnerOnly: true },
   { run: payRandomSupplier, weight: 1, isOwnerOnly: true },
   { run: reverseRandomPayment, weight: 1, isOwnerOnly: true },

@@ -4,12 +4,12 @@ import {
   saveDayClosing,
 } from '../../../src/database/reports/dayEnd';
 import { getBusinessDate } from '../../../src/domain/dates';
-import { withRow } from '../pickRow';
+import { createRowOperation } from '../pickRow';
 
 const addPayout = ({ context, random }) =>
   createCashPayout(context, { amountPaise: random.getInteger(1, 500) * 100, note: 'Tea' });
 
-const reversePayout = withRow('cashPayouts', ({ context }, { id }) =>
+const reversePayout = createRowOperation('cashPayouts', ({ context }, { id }) =>
   reverseCashPayout(context, { payoutId: id })
 );
 

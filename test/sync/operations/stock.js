@@ -7,7 +7,7 @@ import {
 } from '../../../src/database/stockAdjustments';
 import { GST_RATES } from '../../../src/domain/gst';
 import { addTestStock } from '../../support/stockFixtures';
-import { pickRow } from '../pickRow';
+import { pickRow, createRowOperation } from '../pickRow';
 
 const addRandomStock = async scope => {
   const { context, random } = scope;
@@ -22,31 +22,23 @@ const addRandomStock = async scope => {
   });
 };
 
-/** Returns an operation that calls `run(context, id, random)` for a recent row of `table`. */
-const withRow = (table, run) => async scope => {
-  const row = await pickRow(scope, table);
-  if (row) {
-    await run(scope.context, row.id, scope.random);
-  }
-};
-
-const countRandomBatch = withRow('batches', (context, batchId, random) =>
+const countRandomBatch = createRowOperation('batches', ({ context, random }, { id: batchId }) =>
   countBatch(context, { batchId, countedQuantity: random.getInteger(0, 50) })
 );
 
-const writeOffRandomBatch = withRow('batches', (context, batchId, random) =>
+const writeOffRandomBatch = createRowOperation('batches', ({ context, random }, { id: batchId }) =>
   writeOffStock(context, { batchId, quantity: random.getInteger(1, 5), reason: 'Damaged' })
 );
 
-const repackRandomBatch = withRow('batches', (context, batchId, random) =>
+const repackRandomBatch = createRowOperation('batches', ({ context, random }, { id: batchId }) =>
   correctPackSize(context, { batchId, unitsPerPack: random.pickItem([1, 10, 15]) })
 );
 
-const repriceRandomBatch = withRow('batches', (context, batchId, random) =>
+const repriceRandomBatch = createRowOperation('batches', ({ context, random }, { id: batchId }) =>
   updateBatch(context, { batchId, mrpPaise: random.getInteger(1000, 20000) })
 );
 
-const editRandomMedicine = withRow('medicines', (context, id, random) =>
+const editRandomMedicine = createRowOperation('medicines', ({ context, random }, { id }) =>
   saveMedicine(context, {
     id,
     name: `Renamed ${random.getInteger(1, 9999)}`,
@@ -54,7 +46,7 @@ const editRandomMedicine = withRow('medicines', (context, id, random) =>
   })
 );
 
-const setRandomGstRate = withRow('medicines', (context, id, random) =>
+const setRandomGstRate = createRowOperation('medicines', ({ context, random }, { id }) =>
   updateMedicines(context, [{ id, gstRate: random.pickItem(GST_RATES) }])
 );
 

@@ -24,11 +24,11 @@ class RouteAccess:
     build_options: Callable = field(default=lambda _store: {})
 
 
-def with_json(**body):
+def create_json_options(**body):
     return lambda _store: {"json": body}
 
 
-def with_sync_params(json=None, **params):
+def create_sync_options(json=None, **params):
     return lambda store: {"params": get_sync_params(store.owner) | params, "json": json}
 
 
@@ -67,19 +67,21 @@ ROUTE_ACCESS = {
     "POST /delete-account": RouteAccess(PUBLIC, lambda store: {"data": build_credentials(store)}),
     "GET /account": RouteAccess(SIGNED_IN),
     "POST /account/password": RouteAccess(
-        SIGNED_IN, with_json(password=PASSWORD, newPassword=PASSWORD)
+        SIGNED_IN, create_json_options(password=PASSWORD, newPassword=PASSWORD)
     ),
-    "POST /account/recovery-code": RouteAccess(SIGNED_IN, with_json(password=PASSWORD)),
-    "POST /account/deletion": RouteAccess(SIGNED_IN, with_json(password=PASSWORD)),
+    "POST /account/recovery-code": RouteAccess(SIGNED_IN, create_json_options(password=PASSWORD)),
+    "POST /account/deletion": RouteAccess(SIGNED_IN, create_json_options(password=PASSWORD)),
     "POST /stores": RouteAccess(SIGNED_IN, lambda _: {"json": build_store_body()}),
     "POST /invites/accept": RouteAccess(
         SIGNED_IN, lambda store: {"json": {"code": create_invite(store.owner)["code"]}}
     ),
     "GET /stores/{store_id}/access": RouteAccess(OWNER),
-    "POST /stores/{store_id}/invites": RouteAccess(OWNER, with_json()),
+    "POST /stores/{store_id}/invites": RouteAccess(OWNER, create_json_options()),
     "DELETE /stores/{store_id}/invites/{invite_id}": RouteAccess(OWNER),
     "DELETE /stores/{store_id}/members/{user_id}": RouteAccess(OWNER),
-    "POST /stores/{store_id}/devices": RouteAccess(MEMBERS, with_json(id=str(uuid4()), name="Tab")),
+    "POST /stores/{store_id}/devices": RouteAccess(
+        MEMBERS, create_json_options(id=str(uuid4()), name="Tab")
+    ),
     "DELETE /stores/{store_id}/devices/{device_id}": RouteAccess(OWNER),
     "PUT /stores/{store_id}/files/{file_id}": RouteAccess(
         MEMBERS, lambda _: {"files": {"file": encode_image()}}
@@ -94,9 +96,9 @@ ROUTE_ACCESS = {
     "GET /stores/{store_id}/exports/closing-stock": RouteAccess(OWNER, build_export_options),
     "GET /stores/{store_id}/exports/data": RouteAccess(OWNER, build_export_options),
     "GET /stores/{store_id}/exports/data-parts": RouteAccess(OWNER),
-    "POST /sync": RouteAccess(MEMBERS, with_sync_params(json={"changes": []})),
-    "GET /sync": RouteAccess(MEMBERS, with_sync_params(since=0)),
-    "GET /sync/history": RouteAccess(MEMBERS, with_sync_params(until=1)),
+    "POST /sync": RouteAccess(MEMBERS, create_sync_options(json={"changes": []})),
+    "GET /sync": RouteAccess(MEMBERS, create_sync_options(since=0)),
+    "GET /sync/history": RouteAccess(MEMBERS, create_sync_options(until=1)),
 }
 
 SOCKET_ACCESS = {"/live": SIGNED_IN}

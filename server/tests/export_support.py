@@ -53,7 +53,7 @@ def calculate_totals(lines):
     }
 
 
-class Till:
+class BillingDevice:
     """One device that sells from one batch. Each method returns the payload that it sent."""
 
     def __init__(self, caller, prefix="NM", stock_quantity=100):
@@ -68,7 +68,7 @@ class Till:
         apply_changes(self.caller, build_change(self.caller, change_type, payload))
         return payload
 
-    def sell(self, time="2026-04-10", items=({},), buyer=None, gst_scheme="regular"):
+    def create_bill(self, time="2026-04-10", items=({},), buyer=None, gst_scheme="regular"):
         """Each of `items` overrides a line of one unit at MRP 112 and 12% GST."""
         payload = build_bill_change(self.caller, self.batch, 1, None, parse_instant(time))[
             "payload"
@@ -93,7 +93,7 @@ class Till:
         }
         return self.send_change("bill.create", payload)
 
-    def take_back(self, sale, time, quantity=1):
+    def return_units(self, sale, time, quantity=1):
         """Return `quantity` units of the first line of `sale`."""
         bill_id, sold_line = sale["bills"][0]["id"], sale["billLines"][0]
         stamp = build_stamp(self.caller, parse_instant(time))
@@ -125,7 +125,7 @@ class Till:
             {"saleReturns": [sale_return], "saleReturnLines": [line], "stockMovements": [movement]},
         )
 
-    def cancel(self, sale, time):
+    def cancel_bill(self, sale, time):
         (bill,), (sale_movement,) = sale["bills"], sale["stockMovements"]
         stamp = build_stamp(self.caller, parse_instant(time))
         cancellation = {

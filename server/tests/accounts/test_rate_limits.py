@@ -21,7 +21,7 @@ pytestmark = pytest.mark.usefixtures("advance_clock")
 
 
 @pytest.fixture(autouse=True)
-def lower_limit(settings, monkeypatch):
+def lower_attempt_limit(settings, monkeypatch):
     monkeypatch.setattr(settings, "failed_attempts_per_account", ATTEMPT_LIMIT)
 
 

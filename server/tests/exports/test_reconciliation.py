@@ -10,7 +10,7 @@ from tests.export_support import (
     APRIL,
     MAY,
     REGISTERED_BUYER,
-    Till,
+    BillingDevice,
     download_workbook,
     get_export,
     read_columns,
@@ -38,7 +38,11 @@ def history(client):
     gstin = generate_gstin()
     owner = create_owner(client, gstin=gstin)
     branch = register_device(create_store(owner, gstin=gstin, name="Station Branch"))
-    tills = [Till(owner), Till(register_device(owner)), Till(branch, prefix="SB")]
+    billing_devices = [
+        BillingDevice(owner),
+        BillingDevice(register_device(owner)),
+        BillingDevice(branch, prefix="SB"),
+    ]
     totals_by_month = {"04": Counter(), "05": Counter()}
 
     def count_document(document, sign):
@@ -46,18 +50,18 @@ def history(client):
             totals_by_month[document["businessDate"][5:7]][name] += sign * document[name]
 
     for index in range(BILL_COUNT):
-        till = generator.choice(tills)
+        billing_device = generator.choice(billing_devices)
         date = f"2026-{'04' if index < 80 else '05'}-{generator.randint(1, 28):02d}"
         items = [generate_item(generator) for _ in range(generator.randint(1, 4))]
         buyer = generator.choice([None, {"name": "Asha"}, REGISTERED_BUYER])
-        sale = till.sell(date, items, buyer)
+        sale = billing_device.create_bill(date, items, buyer)
         returns = []
         if generator.random() < 0.3:
             return_date = generator.choice([f"{date} 18:00", "2026-05-30"])
             quantity = generator.randint(1, items[0]["quantity"])
-            returns = till.take_back(sale, return_date, quantity)["saleReturns"]
+            returns = billing_device.return_units(sale, return_date, quantity)["saleReturns"]
         if generator.random() < 0.15:
-            till.cancel(sale, "2026-05-31")
+            billing_device.cancel_bill(sale, "2026-05-31")
             continue
         count_document(sale["bills"][0], 1)
         for sale_return in returns:

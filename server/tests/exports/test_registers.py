@@ -7,7 +7,7 @@ from dawabahi.stores.models import Device
 from tests.export_support import (
     APRIL,
     MAY,
-    Till,
+    BillingDevice,
     download_workbook,
     get_export,
     parse_instant,
@@ -19,8 +19,8 @@ PURCHASE_HEADERS = ("Taxable value", "CGST", "SGST/UTGST", "IGST", "Round off", 
 
 
 @pytest.fixture
-def till(owner):
-    return Till(owner)
+def billing_device(owner):
+    return BillingDevice(owner)
 
 
 def read_sales(owner, *headers, period=APRIL):
@@ -36,17 +36,17 @@ def read_stock(owner, *headers):
     return read_columns(download_workbook(owner, "closing-stock")["Closing stock"], *headers)
 
 
-def test_a_month_runs_from_midnight_to_midnight_in_india(owner, till):
+def test_a_month_runs_from_midnight_to_midnight_in_india(owner, billing_device):
     for time in ("03-31 23:59", "04-01 00:30", "04-30 23:59", "05-01 00:00"):
-        till.sell(f"2026-{time}")
+        billing_device.create_bill(f"2026-{time}")
 
     assert read_sales(owner, "Number") == [("NM-A1-000002",), ("NM-A1-000003",)]
 
 
-def test_a_cancelled_bill_and_its_return_are_listed_without_amounts(owner, till):
-    sale = till.sell()
-    till.take_back(sale, "2026-04-11")
-    till.cancel(sale, "2026-04-12")
+def test_a_cancelled_bill_and_its_return_are_listed_without_amounts(owner, billing_device):
+    sale = billing_device.create_bill()
+    billing_device.return_units(sale, "2026-04-11")
+    billing_device.cancel_bill(sale, "2026-04-12")
 
     assert read_sales(owner, "Total", "Note") == [
         (None, "Cancelled"),
@@ -54,10 +54,10 @@ def test_a_cancelled_bill_and_its_return_are_listed_without_amounts(owner, till)
     ]
 
 
-def test_a_return_counts_less_its_excess(owner, till):
-    sale = till.sell(items=[{"quantity": 3}])
-    till.take_back(sale, "2026-04-11", quantity=2)
-    Till(register_device(owner)).take_back(sale, "2026-04-12", quantity=2)
+def test_a_return_counts_less_its_excess(owner, billing_device):
+    sale = billing_device.create_bill(items=[{"quantity": 3}])
+    billing_device.return_units(sale, "2026-04-11", quantity=2)
+    BillingDevice(register_device(owner)).return_units(sale, "2026-04-12", quantity=2)
 
     assert read_sales(owner, "Taxable value", "Round off", "Total") == [
         (300, 0, 336),
@@ -66,74 +66,76 @@ def test_a_return_counts_less_its_excess(owner, till):
     ]
 
 
-def test_a_bill_cancelled_after_its_month_is_listed_in_the_month_of_cancellation(owner, till):
-    till.cancel(till.sell(), "2026-05-20")
+def test_a_bill_cancelled_after_its_month_is_listed_in_the_month_of_cancellation(
+    owner, billing_device
+):
+    billing_device.cancel_bill(billing_device.create_bill(), "2026-05-20")
 
     sheet = download_workbook(owner, "sales-register", MAY)["Earlier bills cancelled"]
     assert read_columns(sheet, "Number", "Total") == [("NM-A1-000001", 112)]
 
 
-def test_a_purchase_within_the_state_has_cgst_and_sgst(owner, till):
-    till.purchase(supplier_gstin="27ABCDE1234F1Z0")
+def test_a_purchase_within_the_state_has_cgst_and_sgst(owner, billing_device):
+    billing_device.purchase(supplier_gstin="27ABCDE1234F1Z0")
 
     assert read_purchases(owner) == [(1001, 25.03, 25.02, 0, -0.05, 1051)]
 
 
-def test_a_purchase_from_another_state_has_igst(owner, till):
-    till.purchase(supplier_gstin="29ABCDE1234F1ZW")
+def test_a_purchase_from_another_state_has_igst(owner, billing_device):
+    billing_device.purchase(supplier_gstin="29ABCDE1234F1ZW")
 
     assert read_purchases(owner) == [(1001, 0, 0, 50.05, -0.05, 1051)]
 
 
-def test_a_cancelled_purchase_is_left_out(owner, till):
-    till.purchase(lines=[], taxablePaise=0, taxPaise=0, totalPaise=0)
+def test_a_cancelled_purchase_is_left_out(owner, billing_device):
+    billing_device.purchase(lines=[], taxablePaise=0, taxPaise=0, totalPaise=0)
 
     assert read_purchases(owner) == []
 
 
-def test_closing_stock_ignores_later_sales(owner, till):
-    till.sell("2026-04-30 23:59")
-    till.sell("2026-05-01 00:00")
+def test_closing_stock_ignores_later_sales(owner, billing_device):
+    billing_device.create_bill("2026-04-30 23:59")
+    billing_device.create_bill("2026-05-01 00:00")
 
     assert read_stock(owner, "Units", "Value at cost", "Value at MRP") == [(99, 7920, 11088)]
 
 
-def test_closing_stock_counts_a_purchase_on_its_invoice_date(owner, till):
-    till.purchase(invoice_date="2026-04-30")
-    till.purchase(invoice_date="2026-05-01")
+def test_closing_stock_counts_a_purchase_on_its_invoice_date(owner, billing_device):
+    billing_device.purchase(invoice_date="2026-04-30")
+    billing_device.purchase(invoice_date="2026-05-01")
 
     assert read_stock(owner, "Units") == [(110,)]
 
 
-def test_closing_stock_includes_the_units_of_a_bill_cancelled_later(owner, till):
-    till.cancel(till.sell(), "2026-05-20")
+def test_closing_stock_includes_the_units_of_a_bill_cancelled_later(owner, billing_device):
+    billing_device.cancel_bill(billing_device.create_bill(), "2026-05-20")
 
     assert read_stock(owner, "Units") == [(100,)]
 
 
-def test_a_shortfall_has_no_value(owner, till):
-    till.sell(items=[{"quantity": 101}])
+def test_a_shortfall_has_no_value(owner, billing_device):
+    billing_device.create_bill(items=[{"quantity": 101}])
 
     assert read_stock(owner, "Units", "Value at cost", "Note") == [(-1, 0, "Sold beyond stock")]
 
 
-def test_an_unknown_cost_is_blank(owner, till):
-    batch = {"id": till.batch["id"], "purchaseRatePaise": None}
-    till.send_change("batch.update", {"batches": [batch]})
+def test_an_unknown_cost_is_blank(owner, billing_device):
+    batch = {"id": billing_device.batch["id"], "purchaseRatePaise": None}
+    billing_device.send_change("batch.update", {"batches": [batch]})
 
     assert read_stock(owner, "Value at cost", "Note") == [(None, "Cost unknown")]
 
 
-def test_the_summary_counts_gaps_in_bill_numbers(owner, till):
-    till.bill_serials = count(1, step=3)
-    till.sell()
-    till.sell()
+def test_the_summary_counts_gaps_in_bill_numbers(owner, billing_device):
+    billing_device.bill_serials = count(1, step=3)
+    billing_device.create_bill()
+    billing_device.create_bill()
 
     assert read_json(get_export(owner, "summary"))["missingDocumentCount"] == 2
 
 
-def test_the_summary_counts_medicines_without_hsn(owner, till):
-    till.sell(items=[{"hsn": None}, {"hsn": None}])
+def test_the_summary_counts_medicines_without_hsn(owner, billing_device):
+    billing_device.create_bill(items=[{"hsn": None}, {"hsn": None}])
 
     assert read_json(get_export(owner, "summary"))["missingHsnCount"] == 1
 

@@ -26,7 +26,7 @@ def set_issued_code_count(session, store_id, count):
 
 
 @pytest.fixture
-def lost_device(session, owner):
+def unrestored_device(session, owner):
     """A device that registered after the backup from which the store was then restored."""
     device = register_device(owner)
     session.execute(delete(Device).filter_by(id=device.device_id))
@@ -83,12 +83,15 @@ def test_another_store_cannot_remove_a_device(owner, other_owner):
     assert read_error(delete_device(other_owner, owner.device_id)) == (404, "not_found")
 
 
-def test_a_device_keeps_its_code_after_a_restore(lost_device):
-    assert register_device(lost_device, id=lost_device.device_id, code="A2").device_code == "A2"
+def test_a_device_keeps_its_code_after_a_restore(unrestored_device):
+    assert (
+        register_device(unrestored_device, id=unrestored_device.device_id, code="A2").device_code
+        == "A2"
+    )
 
 
-def test_a_code_issued_since_the_backup_goes_to_no_new_device(owner, lost_device):
-    assert register_device(owner).device_code not in ("A1", lost_device.device_code)
+def test_a_code_issued_since_the_backup_goes_to_no_new_device(owner, unrestored_device):
+    assert register_device(owner).device_code not in ("A1", unrestored_device.device_code)
 
 
 def test_a_reclaimed_code_is_skipped(owner):

@@ -17,7 +17,7 @@ from dawabahi.customers.models import Appointment, Customer, Payment
 from dawabahi.customers.settlement import settle_opening_dues, settle_payments
 from dawabahi.sync.change_types import ChangeType, Payload
 from dawabahi.sync.ledger_rows import DuesEntryRow
-from dawabahi.sync.rows import UNSET, AuthoredRow, EditRow, TransitionRow
+from dawabahi.sync.rows import UNSET, AuthoredRow, EditRow, ReversalRow
 
 
 class CustomerEdit(EditRow):
@@ -59,12 +59,8 @@ class PaymentCreatePayload(Payload):
         return {self.payments[0].id}
 
 
-class PaymentReversal(TransitionRow):
+class PaymentReversal(ReversalRow):
     record_class = Payment
-    author_column = "reversed_by"
-
-    reversed_at: Instant
-    reversed_by: UUID
 
 
 class PaymentReversePayload(Payload):

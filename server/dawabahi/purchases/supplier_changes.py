@@ -21,7 +21,7 @@ from dawabahi.purchases.models import Supplier, SupplierPayment, SupplierReturn
 from dawabahi.purchases.settlement import settle_supplier_returns
 from dawabahi.sync.change_types import ChangeType, Payload
 from dawabahi.sync.ledger_rows import StockMovementRow
-from dawabahi.sync.rows import UNSET, AuthoredRow, EditRow, NewRow, RecordKey, Row, TransitionRow
+from dawabahi.sync.rows import UNSET, AuthoredRow, EditRow, NewRow, RecordKey, ReversalRow, Row
 
 
 class SupplierFields(Row):
@@ -66,12 +66,8 @@ class SupplierPaymentCreatePayload(Payload):
     supplier_payments: tuple[SupplierPaymentRow]
 
 
-class SupplierPaymentReversal(TransitionRow):
+class SupplierPaymentReversal(ReversalRow):
     record_class = SupplierPayment
-    author_column = "reversed_by"
-
-    reversed_at: Instant
-    reversed_by: UUID
 
 
 class SupplierPaymentReversePayload(Payload):
@@ -100,12 +96,8 @@ class SupplierReturnPayload(Payload):
         return {self.supplier_returns[0].id}
 
 
-class SupplierReturnReversal(TransitionRow):
+class SupplierReturnReversal(ReversalRow):
     record_class = SupplierReturn
-    author_column = "reversed_by"
-
-    reversed_at: Instant
-    reversed_by: UUID
 
 
 class SupplierReturnReversePayload(Payload):

@@ -7,7 +7,7 @@ from dawabahi.core.schemas import Instant, LongText, Paise, PositivePaise, Signe
 from dawabahi.reports.models import CashPayout, DayClosing
 from dawabahi.sync.change_types import ChangeType, Payload
 from dawabahi.sync.errors import ChangeError
-from dawabahi.sync.rows import AuthoredRow, EditRow, TransitionRow
+from dawabahi.sync.rows import AuthoredRow, EditRow, ReversalRow
 
 
 class DayClosingVersion(EditRow):
@@ -43,12 +43,8 @@ class CashPayoutPayload(Payload):
     cash_payouts: tuple[CashPayoutRow]
 
 
-class CashPayoutReversal(TransitionRow):
+class CashPayoutReversal(ReversalRow):
     record_class = CashPayout
-    author_column = "reversed_by"
-
-    reversed_at: Instant
-    reversed_by: UUID
 
 
 class CashPayoutReversePayload(Payload):

@@ -61,3 +61,10 @@ class TransitionRow(Row):
 
     # Null until the transition, then the id of its author.
     author_column: ClassVar[str]
+
+
+class ReversalRow(TransitionRow):
+    author_column = "reversed_by"
+
+    reversed_at: Instant
+    reversed_by: UUID

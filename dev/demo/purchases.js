@@ -95,7 +95,7 @@ const seedSupplier = async (context, demo, { invoicePrefix, manufacturers, ...fi
   };
   const payBalance = async (ageDays, mode, note) => {
     setTime(now - ageDays * DAY_MS);
-    const { balancePaise: amountPaise } = await getSupplier(context.database, supplierId);
+    const { balancePaise: amountPaise } = await getSupplier(context.database, { supplierId });
     await recordSupplierPayment(context, { supplierId, amountPaise, mode, note });
   };
 

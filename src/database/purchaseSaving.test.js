@@ -195,7 +195,7 @@ test('cancelling a purchase takes back its stock and what was owed', async () =>
   const { purchaseId, batchId, supplierId } = await addOneLine();
   await cancelPurchase(context, { purchaseId });
   expect(await getBatchQuantity(database, batchId)).toBe(0);
-  expect((await getSupplier(database, supplierId)).balancePaise).toBe(0);
+  expect((await getSupplier(database, { supplierId })).balancePaise).toBe(0);
 });
 
 describe('attaching stock that was added without a purchase', () => {

@@ -26,7 +26,7 @@ const SUPPLIERS_WITH_BALANCE = `(
   )
 )`;
 
-export const getSupplier = (database, supplierId) =>
+export const getSupplier = (database, { supplierId }) =>
   database.get(`SELECT * FROM ${SUPPLIERS_WITH_BALANCE} WHERE id = ?`, [supplierId]);
 
 /** Returns the suppliers whose name, area, phone or GSTIN contain each word of `query`. */
@@ -56,14 +56,14 @@ export const saveSupplier = (context, { id, ...fields }) =>
     if (!id) {
       const supplier = { id: createId(), ...SUPPLIER_DEFAULTS, ...fields };
       await write.commit('supplier.create', { suppliers: [supplier] });
-      return getSupplier(write.tx, supplier.id);
+      return getSupplier(write.tx, { supplierId: supplier.id });
     }
     assertIsOwner(context.user);
     const edit = pickChangedFields(await getRow(write.tx, 'suppliers', id), fields);
     if (edit) {
       await write.commit('supplier.update', { suppliers: [edit] });
     }
-    return getSupplier(write.tx, id);
+    return getSupplier(write.tx, { supplierId: id });
   });
 
 export const setSupplierArchived = (context, { supplierId, isArchived }) =>

@@ -26,7 +26,7 @@ beforeEach(async () => {
   supplierId = await addTestSupplier(context, { area: 'Market Yard', openingBalancePaise: 50000 });
 });
 
-const getBalance = async () => (await getSupplier(database, supplierId)).balancePaise;
+const getBalance = async () => (await getSupplier(database, { supplierId })).balancePaise;
 const payAmount = amountPaise =>
   recordSupplierPayment(context, { supplierId, amountPaise, mode: 'upi' });
 
@@ -63,7 +63,7 @@ test('a downloaded change of supplier moves the amount between balances', async 
   await updateRows(database, 'supplierPayments', [{ id, supplierId: otherId }]);
 
   expect(await getBalance()).toBe(50000);
-  expect((await getSupplier(database, otherId)).balancePaise).toBe(-20000);
+  expect((await getSupplier(database, { supplierId: otherId })).balancePaise).toBe(-20000);
 });
 
 test('a discarded purchase leaves the balance', async () => {

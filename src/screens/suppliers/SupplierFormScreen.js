@@ -41,7 +41,7 @@ const SupplierForm = ({ supplier, navigation }) => {
 
 const ExistingSupplierForm = ({ supplierId, navigation }) => {
   const { t } = useTranslation('suppliers');
-  const query = useLiveQuery(database => getSupplier(database, supplierId), [supplierId]);
+  const query = useLiveQuery(database => getSupplier(database, { supplierId }), [supplierId]);
   return (
     <OwnerOnlyScreen title={t('edit')}>
       {query.data ? (

@@ -123,7 +123,7 @@ const SupplierAccount = ({ supplier }) => {
 /** A supplier's balance and statement, as a screen or beside the list. */
 export const SupplierPane = ({ supplierId }) => {
   const { t } = useTranslation('suppliers');
-  const query = useLiveQuery(database => getSupplier(database, supplierId), [supplierId]);
+  const query = useLiveQuery(database => getSupplier(database, { supplierId }), [supplierId]);
   return query.data ? (
     <SupplierAccount supplier={query.data} />
   ) : (

@@ -40,7 +40,7 @@ export const listReturnableBatches = (database, { supplierId, today, dayCount })
   );
 
 /** Returns a return or credit note with its `supplier`; each line has `batch` and `medicine`. */
-export const getSupplierReturn = async (database, returnId) => {
+export const getSupplierReturn = async (database, { returnId }) => {
   const row = await getRow(database, 'supplierReturns', returnId);
   return (
     row && {
@@ -115,7 +115,7 @@ export const saveSupplierReturn = (
 export const reverseSupplierReturn = (context, { returnId }) =>
   runWrite(context, async write => {
     assertIsOwner(context.user);
-    const { lines, reversedAt } = await getSupplierReturn(write.tx, returnId);
+    const { lines, reversedAt } = await getSupplierReturn(write.tx, { returnId });
     if (reversedAt !== null) {
       return;
     }

@@ -122,7 +122,7 @@ describe('expiry returns', () => {
     const second = await addExpiringStock(-1, { mrpPaise: 3000 });
     const lines = [first, second].map(({ batchId }) => ({ batchId, quantity: 1 }));
     const returnId = await saveSupplierReturn(context, { supplierId, lines, totalPaise: 2000 });
-    expect((await getSupplierReturn(database, returnId)).lines).toMatchObject([
+    expect((await getSupplierReturn(database, { returnId })).lines).toMatchObject([
       { amountPaise: 500 },
       { amountPaise: 1500 },
     ]);

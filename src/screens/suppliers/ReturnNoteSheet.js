@@ -25,7 +25,7 @@ export const ReturnNoteSheet = ({ returnId, onClose }) => {
   const { shareTablePdf, isSharing } = useSharePdf();
   const isOwner = useIsOwner();
   const reverseEntry = useEntryReversal();
-  const query = useLiveQuery(database => getSupplierReturn(database, returnId), [returnId]);
+  const query = useLiveQuery(database => getSupplierReturn(database, { returnId }), [returnId]);
   return (
     <BottomSheet
       title={t('statement.kinds.return', { reference: query.data?.number ?? '' })}

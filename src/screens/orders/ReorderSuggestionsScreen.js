@@ -22,7 +22,7 @@ import {
   Screen,
   useToast,
 } from '../../widgets';
-import { HistoryBanner } from '../reports/HistoryBanner';
+import { HistoryBanner } from '../shared/HistoryBanner';
 import { OwnerOnlyScreen } from '../shared/OwnerOnlyScreen';
 
 const COVER_DAY_COUNTS = [7, 15, 30];

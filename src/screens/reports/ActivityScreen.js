@@ -11,8 +11,8 @@ import { sizes, spacing } from '../../theme';
 import { AppText, EmptyState, FilterChips, QueryList, Screen } from '../../widgets';
 import { OwnerOnlyScreen } from '../shared/OwnerOnlyScreen';
 
+import { HistoryBanner } from '../shared/HistoryBanner';
 import { ActivityRow } from './activity/ActivityRow';
-import { HistoryBanner } from './HistoryBanner';
 
 const getEventDate = event => event && getBusinessDate(event.occurredAt);
 

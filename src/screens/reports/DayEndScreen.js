@@ -8,10 +8,10 @@ import { useToday } from '../../hooks/useToday';
 import { Button, FieldRow, FilterChips, QueryView, Screen } from '../../widgets';
 import { BillDateFilter } from '../shared/BillDateFilter';
 
+import { HistoryBanner } from '../shared/HistoryBanner';
 import { CountCashSheet } from './dayEnd/CountCashSheet';
 import { DayEndBody } from './dayEnd/DayEndBody';
 import { PayoutSheet } from './dayEnd/PayoutSheet';
-import { HistoryBanner } from './HistoryBanner';
 
 const ALL_USERS = 'everyone';
 

@@ -4,7 +4,7 @@ import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { EmptyState, QueryList, Screen } from '../../widgets';
 import { OwnerOnlyScreen } from '../shared/OwnerOnlyScreen';
 
-import { HistoryBanner } from './HistoryBanner';
+import { HistoryBanner } from '../shared/HistoryBanner';
 import { REPORT_LISTS } from './lists/reportLists';
 
 const ReportList = ({ list, options }) => {

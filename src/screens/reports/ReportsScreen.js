@@ -9,8 +9,8 @@ import { RouteName } from '../../navigation/routeNames';
 import { IconAction, QueryView, Screen } from '../../widgets';
 import { OwnerOnlyScreen } from '../shared/OwnerOnlyScreen';
 
+import { HistoryBanner } from '../shared/HistoryBanner';
 import { ColumnsBody } from './ColumnsBody';
-import { HistoryBanner } from './HistoryBanner';
 import { PeriodFilter } from './sales/PeriodFilter';
 import { ReportTabs } from './sales/ReportTabs';
 import { SalesOverview } from './sales/SalesOverview';

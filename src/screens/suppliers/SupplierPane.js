@@ -23,7 +23,7 @@ import {
   SectionHeading,
   Stack,
 } from '../../widgets';
-import { HistoryBanner } from '../reports/HistoryBanner';
+import { HistoryBanner } from '../shared/HistoryBanner';
 
 import { SupplierCreditSheet, SupplierPaymentSheet } from './LedgerSheets';
 import { ReturnNoteSheet } from './ReturnNoteSheet';

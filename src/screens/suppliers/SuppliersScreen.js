@@ -23,7 +23,7 @@ import {
   SummaryPanel,
   TwoPane,
 } from '../../widgets';
-import { HistoryBanner } from '../reports/HistoryBanner';
+import { HistoryBanner } from '../shared/HistoryBanner';
 
 import { getBalanceLabel } from './balanceText';
 import { SupplierPane } from './SupplierPane';

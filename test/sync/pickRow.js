@@ -1,10 +1,16 @@
 // Picking among the latest rows makes devices work on the same records, which causes conflicts.
 const RECENT_ROW_COUNT = 8;
 
+// Screens reach a batch through its medicine, which an interrupted pull may not have brought yet.
+const VISIBILITY_CONDITIONS = {
+  batches: 'EXISTS (SELECT 1 FROM medicines WHERE medicines.id = medicineId)',
+};
+
 /** Returns one of the latest rows of `table` that match the SQL `condition`, or undefined. */
 export const pickRow = async ({ context, random }, table, condition = 'true') => {
   const rows = await context.database.all(
-    `SELECT * FROM ${table} WHERE ${condition} ORDER BY rowid DESC LIMIT ${RECENT_ROW_COUNT}`
+    `SELECT * FROM ${table} WHERE (${condition}) AND ${VISIBILITY_CONDITIONS[table] ?? 'true'}
+     ORDER BY rowid DESC LIMIT ${RECENT_ROW_COUNT}`
   );
   return random.pickItem(rows);
 };

@@ -11,7 +11,7 @@ from dawabahi.sync.schemas import PullResponse, PushRequest, PushResponse
 
 router = APIRouter(prefix="/sync", tags=["sync"])
 
-DEFAULT_PAGE_ROW_COUNT = 4000
+DEFAULT_PAGE_ROW_COUNT = 2000
 MAX_PAGE_ROW_COUNT = 20_000
 MAX_SEQUENCE = 2**53
 

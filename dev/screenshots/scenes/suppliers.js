@@ -49,6 +49,9 @@ export const scenes = [
       await capture('confirm');
       await press('Save return');
       await waitForText('Share return note');
+      await capture('note');
+      await press('Reverse return');
+      await waitForText('The stock comes back');
     },
   },
 ];

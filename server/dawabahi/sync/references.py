@@ -15,7 +15,7 @@ from dawabahi.sync.tables import get_table_rules
 from dawabahi.sync.validation import ValidChange
 from dawabahi.sync.writer import StoreWriter, match_any
 
-# The time and change id of a record's winning edit. Both are None for a table without edits.
+# The time and id of the change that created a record. Both are None for a table without edits.
 EditVersion = tuple[int | None, UUID | None]
 
 

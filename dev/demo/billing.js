@@ -18,6 +18,8 @@ const HOUR_MS = 60 * 60 * 1000;
 const HISTORY_DAY_COUNT = 45;
 const OPENING_HOUR = 8;
 const CLOSING_HOUR = 21.5;
+// Early in the morning, today's bills reach back into the night to span this long.
+const MIN_BILLING_SPAN_MS = 4 * HOUR_MS;
 
 // Sales leave this many packs, so that they raise no low-stock alert of their own.
 const RESERVED_PACK_COUNT = 8;
@@ -47,7 +49,7 @@ const listBillTimes = (date, billCount, { random, now }) => {
   const startOfDate = getStartOfDate(date);
   const endTime = Math.min(startOfDate + CLOSING_HOUR * HOUR_MS, now);
   const openingTime = startOfDate + OPENING_HOUR * HOUR_MS;
-  const startTime = openingTime < endTime ? openingTime : startOfDate;
+  const startTime = Math.max(startOfDate, Math.min(openingTime, endTime - MIN_BILLING_SPAN_MS));
   return Array.from({ length: billCount }, () => random.getInteger(startTime, endTime)).sort();
 };
 
@@ -93,7 +95,7 @@ const choosePayment = (cart, random) => {
 };
 
 const createRandomCart = ({ medicines, customers, doctors }, random) => {
-  const itemCount = random.pickItem([1, 1, 2, 2, 2, 3, 3, 4]);
+  const itemCount = random.pickItem([1, 2, 2, 3, 3, 3, 4, 5]);
   const items = new Set(Array.from({ length: itemCount }, () => random.pickItem(medicines)));
   const lines = [...items].flatMap(medicine => takeLines(medicine, random));
   const customer = random.hasChance(0.3) ? random.pickItem(customers) : null;
@@ -134,7 +136,7 @@ export const seedBilling = async (context, { random, setTime, now, isMainStore, 
   };
 
   for (let age = HISTORY_DAY_COUNT; age >= 0; age -= 1) {
-    const mainBillCount = age === 0 ? 24 : random.getInteger(11, 17) - Math.floor(age / 8);
+    const mainBillCount = age === 0 ? 24 : random.getInteger(19, 25) - Math.floor(age / 6);
     const billCount = isMainStore ? mainBillCount : Math.ceil(mainBillCount / 3);
     for (const time of listBillTimes(addDays(today, -age), billCount, { random, now })) {
       const cart = createRandomCart(records, random);

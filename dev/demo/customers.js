@@ -39,8 +39,12 @@ const APPOINTMENTS = [
 
 const seedPayments = async (context, idsByName, { now, setTime, staffContext }) => {
   setTime(now - 50 * HOUR_MS);
-  const mistake = { customerId: idsByName['Harpreet Singh'], amountPaise: 20000, mode: 'cash' };
-  await reversePayment(context, { paymentId: await recordPayment(context, mistake) });
+  const erroneousPayment = {
+    customerId: idsByName['Harpreet Singh'],
+    amountPaise: 20000,
+    mode: 'cash',
+  };
+  await reversePayment(context, { paymentId: await recordPayment(context, erroneousPayment) });
 
   setTime(now);
   for (const [name, openingDuesPaise, ...payments] of ACCOUNTS) {
@@ -51,12 +55,6 @@ const seedPayments = async (context, idsByName, { now, setTime, staffContext }) 
       await recordPayment(staffContext, { customerId, amountPaise, mode, businessDate });
     }
   }
-  const erroneousPayment = {
-    customerId: idsByName['Harpreet Singh'],
-    amountPaise: 20000,
-    mode: 'cash',
-  };
-  await reversePayment(context, { paymentId: await recordPayment(staffContext, erroneousPayment) });
 
   for (const [name, advancePaise] of SETTLED_ACCOUNTS) {
     const customerId = idsByName[name];

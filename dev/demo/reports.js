@@ -21,22 +21,25 @@ const closeDay = async (context, date, differencePaise, note) => {
   });
 };
 
-const adjustStock = async (context, staffContext, today) => {
+const adjustStock = async (context, today, { now, setTime, staffContext }) => {
   const inventory = await listInventory(context.database, { filter: 'all', today, limit: 500 });
   const [counted, damaged, repriced] = inventory
     .filter(medicine => !medicine.isLowStock && medicine.batches.length === 1)
     .map(medicine => medicine.batches[0])
     .filter(batch => batch.quantity > 10 * batch.unitsPerPack && !batch.isExpired)
     .slice(-3);
+  setTime(now - 0.8 * HOUR_MS);
   await countBatch(staffContext, {
     batchId: counted.id,
     countedQuantity: counted.quantity - counted.unitsPerPack,
   });
+  setTime(now - 0.5 * HOUR_MS);
   await writeOffStock(staffContext, {
     batchId: damaged.id,
     quantity: damaged.unitsPerPack,
     reason: 'Damaged',
   });
+  setTime(now - 0.2 * HOUR_MS);
   await updateBatch(context, { batchId: repriced.id, mrpPaise: repriced.mrpPaise + 400 });
 };
 
@@ -55,5 +58,5 @@ export const seedReports = async (context, { setTime, now, isMainStore, staffCon
 
   setTime(now);
   await createCashPayout(context, { amountPaise: 60_00, note: 'Tea and snacks' });
-  await adjustStock(context, staffContext, today);
+  await adjustStock(context, today, { now, setTime, staffContext });
 };

@@ -15,7 +15,7 @@ const BATCHES_BY_NAME = {
   'Amoxicillin 500 Capsule': [[3, 16]],
   'Antacid Gel 200 ml': [[11, 1]],
   'Azithromycin 500 Tablet': [[4, -1]],
-  'Cough Syrup 100 ml': [[60, 7, 'CS118A']],
+  'Cough Syrup 100 ml': [[110, 7, 'CS118A']],
   'Eye Lubricant Drops 10 ml': [[14, 0]],
   'Glimepiride 2 Tablet': [[4, 14]],
   'Insulin 30/70 Vial 10 ml': [[2, 9]],
@@ -30,12 +30,12 @@ const BATCHES_BY_NAME = {
   'Nasal Spray 10 ml': [[16, 2]],
   'Ondansetron 4 Tablet': [[5, 20]],
   'Pantoprazole 40 Tablet': [
-    [48, 10, 'PN0932'],
+    [90, 10, 'PN0932'],
     [30, 22, 'PN1018'],
   ],
   'Paracare 650 Tablet': [[6, -1]],
   'Paracetamol 650 Tablet': [
-    [72, 13, 'PC2417'],
+    [110, 13, 'PC2417'],
     [40, 21, 'PC2503'],
   ],
   'Paracin 650 Tablet': [[2, 8]],
@@ -61,7 +61,7 @@ const createDemoBarcode = index => {
 
 const createRandomBatches = random =>
   Array.from({ length: random.pickItem([1, 1, 2, 2, 3]) }, () => [
-    random.getInteger(20, 48),
+    random.getInteger(45, 80),
     random.getInteger(6, 30),
   ]);
 

@@ -10,7 +10,7 @@ export const RouteName = {
   // Tabs, reached with navigate(RouteName.TABS, { screen, params })
   TABS: 'Tabs',
   HOME: 'Home',
-  BILLS: 'Bills',
+  BILLS: 'Bills', // date? (null: all dates)
   INVENTORY: 'Inventory', // filter?: 'all' | 'low' | 'expired' | 'expiring', dayCount?
   CUSTOMERS: 'Customers',
   MENU: 'Menu',

@@ -23,13 +23,20 @@ import { BillDateFilter } from '../shared/BillDateFilter';
 import { BillRow } from '../shared/BillRow';
 
 /** Every bill, newest first and grouped by day. A tablet shows the invoice beside the list. */
-export const BillsScreen = ({ navigation }) => {
+export const BillsScreen = ({ navigation, route: { params } }) => {
   const { t } = useTranslation('billing');
   const today = useToday();
   const isTablet = useIsTablet();
   const [searchText, setSearchText] = useState('');
   const [date, setDate] = useState(null);
   const [selectedBillId, setSelectedBillId] = useState(null);
+  // The tab stays mounted, so each link to it arrives as new `params`.
+  const [appliedParams, setAppliedParams] = useState(null);
+  if (params && params !== appliedParams) {
+    setAppliedParams(params);
+    setDate(params.date);
+    setSearchText('');
+  }
   const query = usePagedQuery(
     (database, page) =>
       listBills(database, { query: searchText, today, startDate: date, endDate: date, ...page }),

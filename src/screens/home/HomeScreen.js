@@ -67,7 +67,11 @@ export const HomeScreen = ({ navigation }) => {
         {({ dailySales, alerts, recentBills, hasMedicines }) => (
           <ScrollBody isWide={isTablet} contentContainerStyle={isTablet && styles.columns}>
             <Stack style={isTablet && styles.column}>
-              <SalesCard dailySales={dailySales} isLarge={isTablet} />
+              <SalesCard
+                dailySales={dailySales}
+                isLarge={isTablet}
+                onPress={() => navigation.navigate(RouteName.BILLS, { date: today })}
+              />
               <CounterActions navigation={navigation} />
               <StockAlertTiles {...alerts} expiryAlertDays={expiryAlertDays} />
               {isOwner && <ShortfallBanner />}

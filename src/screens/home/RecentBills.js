@@ -15,7 +15,7 @@ export const RecentBills = ({ bills, today }) => {
       <SectionHeading
         title={t('recentBills.title')}
         actionLabel={bills.length > 0 && t('common:actions.seeAll')}
-        onAction={() => navigation.navigate(RouteName.BILLS)}
+        onAction={() => navigation.navigate(RouteName.BILLS, { date: null })}
       />
       <Card isFlush>
         {bills.map(bill => (

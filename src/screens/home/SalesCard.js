@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDayAndMonth, formatMoneyShort } from '../../localization';
 import { colors, radius, spacing } from '../../theme';
-import { AppText } from '../../widgets';
+import { AppText, Touchable } from '../../widgets';
 
 const SMALL_BAR = { width: 13, maxHeight: 62 };
 const LARGE_BAR = { width: 18, maxHeight: 150 };
@@ -12,14 +12,15 @@ const EMPTY_BAR_HEIGHT = 3;
 // A longer amount, such as ₹12,34,567, does not fit beside the chart in the large type.
 const MAX_LARGE_AMOUNT_LENGTH = 7;
 
-const WeekChart = ({ dailySales, barSize: { width, maxHeight } }) => {
-  const { t } = useTranslation('home');
-  const peakPaise = Math.max(1, ...dailySales.map(day => day.salesPaise));
-  const summary = dailySales
+const describeDailySales = dailySales =>
+  dailySales
     .map(day => `${formatDayAndMonth(day.date)} ${formatMoneyShort(day.salesPaise)}`)
     .join(', ');
+
+const WeekChart = ({ dailySales, barSize: { width, maxHeight } }) => {
+  const peakPaise = Math.max(1, ...dailySales.map(day => day.salesPaise));
   return (
-    <View accessible role="img" aria-label={t('weekChart', { summary })} style={styles.chart}>
+    <View style={styles.chart}>
       {dailySales.map((day, index) => (
         <View
           key={day.date}
@@ -35,12 +36,18 @@ const WeekChart = ({ dailySales, barSize: { width, maxHeight } }) => {
 };
 
 /** Today's sales and bill count beside the week's bars. The last of `dailySales` is today. */
-export const SalesCard = ({ dailySales, isLarge }) => {
+export const SalesCard = ({ dailySales, isLarge, onPress }) => {
   const { t } = useTranslation('home');
   const { salesPaise, billCount } = dailySales[dailySales.length - 1];
   const amount = formatMoneyShort(salesPaise);
+  const billCountText = t('common:counts.bill', { count: billCount });
   return (
-    <View style={styles.card}>
+    <Touchable
+      label={[t('todaySales'), amount, billCountText].join(', ')}
+      accessibilityHint={t('weekChart', { summary: describeDailySales(dailySales) })}
+      onPress={onPress}
+      style={styles.card}
+    >
       <View style={styles.figures}>
         <AppText variant="small" color="onDarkSecondary">
           {t('todaySales')}
@@ -54,11 +61,11 @@ export const SalesCard = ({ dailySales, isLarge }) => {
           {amount}
         </AppText>
         <AppText variant="small" color="onDarkSecondary">
-          {t('common:counts.bill', { count: billCount })}
+          {billCountText}
         </AppText>
       </View>
       <WeekChart dailySales={dailySales} barSize={isLarge ? LARGE_BAR : SMALL_BAR} />
-    </View>
+    </Touchable>
   );
 };
 

@@ -1,9 +1,11 @@
 // Picking among the latest rows makes devices work on the same records, which causes conflicts.
 const RECENT_ROW_COUNT = 8;
 
-// Screens reach a batch through its medicine, which an interrupted pull may not have brought yet.
+// An interrupted pull can leave a batch without its medicine, or a bill without its lines. Screens
+// offer no action on those.
 const VISIBILITY_CONDITIONS = {
   batches: 'EXISTS (SELECT 1 FROM medicines WHERE medicines.id = medicineId)',
+  bills: 'EXISTS (SELECT 1 FROM billLines WHERE billId = bills.id)',
 };
 
 /** Returns one of the latest rows of `table` that match the SQL `condition`, or undefined. */

@@ -18,7 +18,7 @@ const saveRandomBill = async scope => {
 };
 
 const cancelRandomBill = async scope => {
-  const bill = await pickRow(scope, 'bills', 'id IN (SELECT billId FROM billLines)');
+  const bill = await pickRow(scope, 'bills');
   if (bill) {
     await cancelBill(scope.context, { billId: bill.id, reason: 'Wrong item' });
   }

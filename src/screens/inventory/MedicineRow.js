@@ -16,8 +16,8 @@ export const MedicineRow = memo(({ medicine, alertDate, filter, isSelected, onPr
       title={medicine.name}
       subtitle={joinDetails(
         medicine.manufacturer,
-        ['details', 'typo'].includes(medicine.matchedBy) && medicine.composition,
-        batchCount > 0 ? t('list.batchCount', { count: batchCount }) : t('list.noStock')
+        batchCount > 0 ? t('list.batchCount', { count: batchCount }) : t('list.noStock'),
+        ['details', 'typo'].includes(medicine.matchedBy) && medicine.composition
       )}
       value={formatStock(medicine.quantity, medicine)}
       tag={tags[filter] ?? Object.values(tags)[0]}

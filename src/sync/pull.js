@@ -6,6 +6,10 @@ import { getSyncState, updateSyncState } from '../database/syncState';
 
 import { overlayLocalChanges } from './overlay';
 
+const DEFAULT_CHECKPOINT_INTERVAL = 1000;
+// Each page rewrites much of the indexes by batch. Rarer checkpoints copy them fewer times.
+const DOWNLOAD_CHECKPOINT_INTERVAL = 10_000;
+
 /** The `stores` row also shows a prefix that the server may yet refuse, so numbering uses this. */
 const recordAcceptedPrefix = (tx, { columns, values: [store] }) =>
   updateSyncState(tx, { acceptedInvoicePrefix: store[columns.indexOf('invoicePrefix')] });
@@ -26,12 +30,16 @@ const writePage = async (tx, rowsByTable) => {
   await refreshDerivedTables(tx, tables);
 };
 
+/** Sets the size of the write-ahead log at which a commit copies it into the database file. */
+const setCheckpointInterval = (database, logPageCount) =>
+  database.run(`PRAGMA wal_autocheckpoint = ${logPageCount}`);
+
 /**
  * Commits pages until the last one or until `commitPage` returns false. The next page downloads
  * while the current one is written.
  */
-const downloadPages = async (firstCursor, fetchPage, commitPage) => {
-  let pendingPage = fetchPage(firstCursor);
+const commitPages = async (firstPage, fetchPage, commitPage) => {
+  let pendingPage = firstPage;
   while (pendingPage) {
     const page = await pendingPage;
     pendingPage = page.hasMore ? fetchPage(page.cursor) : null;
@@ -40,6 +48,21 @@ const downloadPages = async (firstCursor, fetchPage, commitPage) => {
     if (!(await commitPage(page))) {
       return;
     }
+  }
+};
+
+const downloadPages = async (database, firstCursor, fetchPage, commitPage) => {
+  const firstPage = await fetchPage(firstCursor);
+  if (!firstPage.hasMore) {
+    await commitPage(firstPage);
+    return;
+  }
+  await setCheckpointInterval(database, DOWNLOAD_CHECKPOINT_INTERVAL);
+  try {
+    await commitPages(firstPage, fetchPage, commitPage);
+  } finally {
+    await setCheckpointInterval(database, DEFAULT_CHECKPOINT_INTERVAL);
+    await database.run('PRAGMA wal_checkpoint(TRUNCATE)');
   }
 };
 
@@ -57,6 +80,7 @@ export const pullChanges = async ({ api, scope, database, clock, onDownloadProgr
   const { cursor, historyBoundary } = await getSyncState(database);
   let expectedCursor = cursor;
   await downloadPages(
+    database,
     cursor,
     since => fetchChangesPage(api, scope, { since, historyBoundary }),
     page =>
@@ -89,6 +113,7 @@ export const pullHistory = async ({ api, scope, database, shouldYield }) => {
     return;
   }
   await downloadPages(
+    database,
     historyCursor,
     until => fetchHistoryPage(api, scope, until),
     async page => {

@@ -14,7 +14,7 @@ const UNREAD_BARCODE = { gtin: null, batchNo: null, expiry: null };
 const LABELLED_GTIN_PATTERN =
   /\b(?:GTIN|EAN|UPIC?|(?:PRODUCT|IDENTIFICATION) CODE)\W{0,4}(\d{8,14})\b/i;
 const LABELLED_BATCH_PATTERN =
-  /\b(?:(?:BATCH|LOT)(?:\.?\s*(?:NUMBER|NO))?|B\.?\s*NO)\b[\s.:="-]*([A-Z0-9][A-Z0-9/-]*(?: \d[A-Z0-9/-]*)?)/i;
+  /\b(?:(?:BATCH|LOT)(?:\.?\s*(?:NUMBER|NO))?|B\.?\s*NO)\b[\s.:="-]*([A-Z0-9][A-Z0-9/-]*(?: \d[A-Z0-9/-]*| [A-Z](?![\w.:]))?)/i;
 const LABELLED_EXPIRY_PATTERN =
   /\bEXP(?:IRY)?\b\.?(?:\s*(?:DATE|DT))?[\s.:="-]*((?:\d{1,4}[\s/.-]+)?(?:[A-Z]{3,9}|\d{1,4})[\s/.-]*\d{2,4})/i;
 
@@ -37,13 +37,13 @@ const readApplicationIdentifiers = values => ({
 
 const readElementString = text => {
   try {
-    const { parsedCodeItems } = parseElementString(text);
+    const { parsedCodeItems } = parseElementString(text.replace(/ *(\(\d{2,4}\)) */g, '$1'));
     return readApplicationIdentifiers(
       Object.fromEntries(parsedCodeItems.map(item => [item.ai, item.raw]))
     );
   } catch {
     // The library throws on any malformed element; a leading GTIN still identifies the medicine.
-    return { ...UNREAD_BARCODE, gtin: parseGtin(/^\(?01\)?(\d{14})/.exec(text)?.[1]) };
+    return { ...UNREAD_BARCODE, gtin: parseGtin(/^\(?01\)? ?(\d{14})/.exec(text)?.[1]) };
   }
 };
 

@@ -65,3 +65,15 @@ test('a key is its own key, whatever the payload', () => {
     { seed: 1 }
   );
 });
+
+test('spaces around bracketed identifiers are ignored', () => {
+  expect(parseBarcode('(01) 08901234567890 (10) AB12 (17) 280100')).toEqual({
+    gtin: '08901234567890',
+    batchNo: 'AB12',
+    expiry: '2028-01-31',
+  });
+});
+
+test('a labelled batch keeps its letter suffix', () => {
+  expect(parseBarcode('BATCH:77 A;EXP:05/2028').batchNo).toBe('77 A');
+});

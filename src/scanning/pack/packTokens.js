@@ -33,6 +33,13 @@ const TOKEN_RULES = [
     readLabel,
   ],
   ['ignored', /\b(?:MFG|MFD|MKTD?)\W*(?:BY|IN)\b.*/g, readLabel],
+  // In an address, `Plot No. 12-28` is not a date.
+  [
+    'ignored',
+    /\b(?:PLOT|SURVEY|KHASRA|GAT|SHED|SECTOR)\b\W*(?:N[O0]S?\b\W*)?(?:[A-Z]?[\d/-]\S*)?/g,
+    readLabel,
+  ],
+  ['ignored', /\bOLD\W*M\W{0,2}R\W{0,2}P\W*(?:RS\W*)?\d[\d,.]*/g, readLabel],
   // After its label, `104-25` is a batch number and not a price.
   ['code', /(?<=(?:\bB\W{0,2}|BATCH\W{0,2})NO\W{0,4})\d{3,6}-\d\d\b/g, ([text]) => text],
   [
@@ -88,7 +95,7 @@ const TOKEN_RULES = [
     /\b(?:\d+\s*[X×]\s*)*(\d{1,2})\s*(?:TABLETS|CAPSULES|TABS|CAPS|['’]S)\b/g,
     readCount,
   ],
-  ['code', /\b[A-Z0-9][A-Z0-9/-]*[A-Z0-9]\b/g, ([text]) => text],
+  ['code', /\b[A-Z0-9](?:[A-Z0-9/-]*[A-Z0-9])?\b/g, ([text]) => text],
 ];
 
 /**

@@ -52,6 +52,9 @@ const findDateLabelType = (tokens, date) => {
     ?.type;
 };
 
+const followsExpiryLabel = (tokens, date) =>
+  filterByType(tokens, 'expiryLabel').some(label => getNextToken(tokens, label) === date);
+
 const readExpiry = tokens => {
   const dates = filterByType(tokens, 'date');
   if (dates.length === 0) {
@@ -67,7 +70,8 @@ const readExpiry = tokens => {
       shelfLifeDays > MAX_SHELF_LIFE_DAYS ||
       new Set(dates.map(date => date.value)).size > 2 ||
       (findDateLabelType(tokens, earliestDate) === 'expiryLabel' &&
-        findDateLabelType(tokens, latestDate) === 'madeLabel');
+        findDateLabelType(tokens, latestDate) === 'madeLabel') ||
+      (followsExpiryLabel(tokens, earliestDate) && filterByType(tokens, 'madeLabel').length === 0);
     return { ...latestDate, isUncertain };
   }
   const labelType = findDateLabelType(tokens, latestDate);
@@ -85,13 +89,16 @@ const readInlineBatch = (tokens, label) => {
     return undefined;
   }
   const second = getNextToken(tokens, first);
+  // A lone letter is a suffix, or what a cut left of the next label.
+  const isSingleLetter = /^[A-Z]$/.test(second?.value);
   const hasSecondPart =
     second?.type === 'code' &&
-    /\d/.test(second.value) &&
+    (/\d/.test(second.value) || isSingleLetter) &&
     (first.value.length <= 4 || second.value.length <= 3) &&
     second.startIndex === first.endIndex + 1;
   const value = hasSecondPart ? `${first.value} ${second.value}` : first.value;
-  return { ...first, value, isUncertain: !/\d/.test(value) || value.length < 3 };
+  const isUncertain = !/\d/.test(value) || value.length < 3 || (hasSecondPart && isSingleLetter);
+  return { ...first, value, isUncertain };
 };
 
 const readBatchNo = tokens => {

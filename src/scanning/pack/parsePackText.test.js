@@ -37,6 +37,10 @@ test.each([
   [['EXP 2028-02'], { expiry: '2028-02-29', mrpPaise: null }],
   [['EXP. 02 2028'], { expiry: '2028-02-29' }],
   [['MRP Rs. 33. 60 PER 1x15 TABLETS'], { mrpPaise: 3360, unitsPerPack: 15 }],
+  [['B.No. A 1234'], { batchNo: 'A 1234' }],
+  [['B.No. 2611 A'], { batchNo: '2611 A', lowConfidenceFields: ['batchNo'] }],
+  [['Plot No. 12-28, Baddi', 'EXP.DT. MAY 2028'], { expiry: '2028-05-31' }],
+  [['Old MRP Rs. 112.00', 'New MRP Rs. 105.00'], { mrpPaise: 10500 }],
   [['B.No. 104-25'], { batchNo: '104-25', mrpPaise: null }],
   [['Sikkim-737', 'B.No.', 'FV2417'], { batchNo: 'FV2417' }],
 ])('%j gives %j', (textLines, expected) => {
@@ -95,4 +99,8 @@ test('arbitrary text flags only fields that were read', () => {
     }),
     { seed: 1 }
   );
+});
+
+test('an unlabelled date after the labelled expiry makes the expiry uncertain', () => {
+  expect(parseLines(['Block 12-28', 'EXP. MAY 2028']).lowConfidenceFields).toContain('expiry');
 });

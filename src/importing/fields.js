@@ -12,7 +12,7 @@ export const FIELD_GROUPS = {
     main: splitWords('quantity mrp batchNo expiry rate gstRate pack manufacturer'),
     extra: splitWords(`hsn barcode rack composition schedule reorderLevel sellingPrice unit
       cgstRate sgstRate igstRate`),
-    automatic: splitWords('itemCode expiryMonth expiryYear'),
+    automatic: splitWords('itemCode expiryMonth expiryYear includesTax'),
   },
   purchase: {
     required: splitWords('name quantity rate mrp'),

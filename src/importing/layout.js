@@ -1,5 +1,6 @@
 import { mapFileHeaders } from '../parsing/fileHeaders';
 import { parseExpiry } from '../parsing/dates';
+import { parseAmountPaise, resolveGstRate } from '../parsing/numbers';
 
 import { cleanCell, isFilledCell } from './cells';
 import { listFields } from './fields';
@@ -74,7 +75,17 @@ const inferHeader = rows => {
     : { firstRowIndex: rowIndex + 1, headers: cells };
 };
 
-/** Of two columns for one field, prefers one that has values. `MFG` may also head dates. */
+/** True if at least half of the numbers in `texts` are not a valid CGST or SGST rate. */
+const holdsTaxAmounts = texts => {
+  const numberTexts = texts.filter(text => parseAmountPaise(text) > 0);
+  const amountTexts = numberTexts.filter(text => resolveGstRate({ cgstRate: text }) === null);
+  return amountTexts.length > 0 && amountTexts.length >= numberTexts.length / 2;
+};
+
+/**
+ * Of two columns for one field, prefers one that has values. `MFG` may also head dates, and `CGST`
+ * amounts.
+ */
 const mapColumnsByContent = layout => {
   const { headers, fileKind } = layout;
   const sampleRows = listSampleRows(layout);
@@ -82,7 +93,11 @@ const mapColumnsByContent = layout => {
   const isDateHeader = (header, columnIndex) =>
     /^mfg\.?$/i.test(header) &&
     listTexts(columnIndex).every(text => !/[A-Z]/i.test(text) || parseExpiry(text));
-  const usableHeaders = headers.map((header, index) => (isDateHeader(header, index) ? '' : header));
+  const isTaxAmountHeader = (header, columnIndex) =>
+    /^[cs]\.?gst$/i.test(header) && holdsTaxAmounts(listTexts(columnIndex));
+  const usableHeaders = headers.map((header, index) =>
+    isDateHeader(header, index) || isTaxAmountHeader(header, index) ? '' : header
+  );
   const filledHeaders = usableHeaders.map((header, index) =>
     header && sampleRows.some(cells => isFilledCell(cells[index])) ? header : ''
   );

@@ -15,6 +15,7 @@ import { readShiftedRow } from './shiftedRows';
 
 const NUMBER_FIELDS = ['quantity', 'rate', 'mrp', 'sellingPrice', 'amount', 'dues', 'advance'];
 
+const ITEM_COUNT_PATTERN = /^[\d,]+ (?:items?|products?|records?)\W*$/i;
 // The whole cell must match: TOTAL CARE is a product.
 const TOTAL_PATTERN =
   /^\W*(?:(?:grand|sub|page|net|group)\W*)?totals?(?:\W+(?:qty|quantity|stock|value|amount|items?|products?|dues))?[\W\d]*(?:items?|products?|rows)?\W*$/i;
@@ -80,7 +81,9 @@ const classifyRow = (cells, texts, { headers, columnIndexes, recordTag }) => {
   if (/\d/.test(texts.expiry ?? '') || texts.phone) {
     return null;
   }
-  if (cells.some(cell => TOTAL_PATTERN.test(cleanCell(cell))) && !texts.batchNo) {
+  const isTotalRow =
+    ITEM_COUNT_PATTERN.test(texts.name) || cells.some(cell => TOTAL_PATTERN.test(cleanCell(cell)));
+  if (isTotalRow && !texts.batchNo) {
     return 'total';
   }
   const isSingleCell = headers.length > 3 && cells.filter(isFilledCell).length === 1;

@@ -249,3 +249,36 @@ test('reads back any item with any delimiter', async () => {
   );
   await fc.assert(property, { seed: 9, numRuns: 100 });
 });
+
+test.each([
+  ['GST@5%', 'Y', 10000],
+  ['GST@5%', 'N', 10500],
+  ['Exempted', 'Y', 10500],
+  ['', 'Y', null],
+])(
+  '105 rupees with tax rate "%s" and Inclusive Of Tax %s cost %s paise',
+  async (taxRate, flag, expected) => {
+    const [line] = await readLines(
+      joinLines(
+        'Item name*,Purchase price,Tax Rate,Inclusive Of Tax',
+        `Amlorin,105,${taxRate},${flag}`
+      )
+    );
+
+    expect(line.ratePaise).toBe(expected);
+  }
+);
+
+test('skips a final row that counts the items', async () => {
+  const lines = await readCsvRows({}, { name: '1 Items', batch: '', expiry: '', mrp: '' });
+
+  expect(lines.map(line => line.name)).toEqual(['Amlorin 10 S']);
+});
+
+test('does not take a CGST amount of 9.00 for a rate', async () => {
+  const lines = await readLines(
+    joinLines('Item,Qty,GST%,CGST,SGST', 'Amlorin,1,5,9.00,9.00', 'Pantorin,1,5,4.85,4.85')
+  );
+
+  expect(lines.map(line => line.gstRate)).toEqual([5, 5]);
+});

@@ -1,4 +1,5 @@
 import { MEDICINE_TEXT_LIMITS } from '../domain/medicines';
+import { scaleAmount } from '../domain/money';
 import { MAX_QUANTITY } from '../domain/quantity';
 import { parseDecimal } from '../parsing/numbers';
 import { parseBarcode } from '../scanning/barcode';
@@ -7,6 +8,7 @@ import { findPackUnits, parseItemLine, parseMoneyText } from './itemLines';
 import { flagUnreadableTexts } from './records';
 
 const SCHEDULE_PATTERN = /^(?:SCH(?:EDULE)?\W*)?(H\W?1|H|X)$/i;
+const INCLUDES_TAX_PATTERN = /^(?:Y|YES|TRUE|1|INCL.*)$/i;
 
 const parseSchedule = (text = '') =>
   SCHEDULE_PATTERN.exec(text)?.[1].toUpperCase().replace(/\W/, '') ?? null;
@@ -24,12 +26,22 @@ const findBarcode = ({ barcode = '', itemCode = '' }) => {
   return /^\d{13}$/.test(itemCode) ? parseBarcode(itemCode).gtin : null;
 };
 
+/** Vyapar marks the items whose prices include GST. Without the GST rate, that cost is unknown. */
+const getCostPaise = ({ ratePaise, gstRate }, { includesTax = '' }) => {
+  if (ratePaise === null || !INCLUDES_TAX_PATTERN.test(includesTax)) {
+    return ratePaise;
+  }
+  return gstRate === null ? null : scaleAmount(ratePaise, 100, 100 + gstRate);
+};
+
 /** Parses one row of a stock file to a `ParsedLine` that also has the medicine's other fields. */
 export const parseStockLine = (texts, dateOrder) => {
   const unreadableTexts = {};
   const packUnits = findPackUnits(texts);
   const unitsPerPack = packUnits?.unitsPerPack ?? null;
-  const line = Object.assign(parseItemLine(texts, { dateOrder, unitsPerPack, unreadableTexts }), {
+  const itemLine = parseItemLine(texts, { dateOrder, unitsPerPack, unreadableTexts });
+  const line = Object.assign(itemLine, {
+    ratePaise: getCostPaise(itemLine, texts),
     packUnits,
     unit: texts.unit || null,
     sellingPricePaise: texts.sellingPrice ? parseMoneyText(texts.sellingPrice) : null,

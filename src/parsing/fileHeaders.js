@@ -33,6 +33,7 @@ const HEADER_NAMES_BY_FILE_KIND = {
       balance qnty totalstock totalqty openingstockquantity openingstock openingqty`,
     rate: 'costprice costrate cost purchaseprice purchaserate purrate purprice prate buyingprice ptr rate',
     sellingPrice: 'saleprice salesprice sellingprice salerate salesrate sellingrate srate price',
+    includesTax: 'inclusiveoftax taxinclusive taxincluded',
     unit: '* baseunitx',
     reorderLevel: '* minimumstock minimumqty reorderqty',
   },

@@ -1,3 +1,5 @@
+import { sumValues } from './collections';
+
 export const PAISE_PER_RUPEE = 100;
 export const BASIS_POINTS_PER_WHOLE = 10000;
 
@@ -26,7 +28,7 @@ export const sumField = (items, field) => items.reduce((sum, item) => sum + item
  * lower index. The shares sum to `amount`, unless every weight is zero.
  */
 export const allocateAmount = (amount, weights) => {
-  const totalWeight = BigInt(weights.reduce((sum, weight) => sum + weight, 0));
+  const totalWeight = BigInt(sumValues(weights));
   if (amount === 0 || totalWeight === 0n) {
     return weights.map(() => 0);
   }

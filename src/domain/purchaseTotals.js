@@ -1,3 +1,4 @@
+import { sumValues } from './collections';
 import {
   BASIS_POINTS_PER_WHOLE,
   PAISE_PER_RUPEE,
@@ -35,7 +36,7 @@ export const calculateLineAmount = ({ packCount, ratePaise, discountBasisPoints 
  */
 export const calculatePurchaseTotals = ({ lines, footerDiscountPaise, printedTotalPaise }) => {
   const amounts = lines.map(calculateLineAmount);
-  const subtotalPaise = amounts.reduce((sum, amount) => sum + amount, 0);
+  const subtotalPaise = sumValues(amounts);
   const discounts = allocateAmount(Math.min(footerDiscountPaise, subtotalPaise), amounts);
   const lineTotals = amounts.map((amountPaise, index) => {
     const taxablePaise = amountPaise - discounts[index];

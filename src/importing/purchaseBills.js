@@ -1,3 +1,4 @@
+import { groupItems } from '../domain/collections';
 import { matchesGstinPattern, normalizeGstin } from '../domain/gst';
 import { BASIS_POINTS_PER_WHOLE, PAISE_PER_RUPEE } from '../domain/money';
 import { parseCalendarDate } from '../parsing/dates';
@@ -52,18 +53,6 @@ const readLabelledTexts = rows => {
   return texts;
 };
 
-const groupRows = (rows, getKey) => {
-  const groups = new Map();
-  for (const row of rows) {
-    const key = getKey(row, groups);
-    if (!groups.has(key)) {
-      groups.set(key, []);
-    }
-    groups.get(key).push(row);
-  }
-  return [...groups.values()];
-};
-
 /** Splits at each H row that follows a line, and wherever the invoice number changes. */
 const groupByInvoice = (lineRows, { sheet }) => {
   let startIndex = 0;
@@ -77,7 +66,7 @@ const groupByInvoice = (lineRows, { sheet }) => {
     invoiceNo = row.record.texts.invoiceNo?.toUpperCase() || invoiceNo;
     return { ...row, startIndex, key: `${startIndex} ${invoiceNo}` };
   });
-  return groupRows(keyedRows, row => row.key);
+  return [...groupItems(keyedRows, row => row.key).values()];
 };
 
 /** Column orders differ in where the F row has the total, so the one that adds up is preferred. */

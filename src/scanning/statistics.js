@@ -1,5 +1,3 @@
-export const sumValues = values => values.reduce((sum, value) => sum + value, 0);
-
 /** Returns the element at `fraction` of the sorted `values`, or undefined if there are none. */
 export const getQuantile = (values, fraction) =>
   [...values].sort((left, right) => left - right)[Math.round((values.length - 1) * fraction)];
@@ -17,16 +15,3 @@ export const findMaximum = (items, getScore) => {
 };
 
 export const findMinimum = (items, getScore) => findMaximum(items, item => -getScore(item));
-
-/** Returns a Map from each key to the `items` that have it, in their order. */
-export const groupItems = (items, getKey) => {
-  const groups = new Map();
-  items.forEach(item => {
-    const key = getKey(item);
-    if (!groups.has(key)) {
-      groups.set(key, []);
-    }
-    groups.get(key).push(item);
-  });
-  return groups;
-};

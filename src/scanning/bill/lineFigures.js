@@ -1,9 +1,9 @@
+import { sumValues } from '../../domain/collections';
 import { GST_RATES } from '../../domain/gst';
 import { BASIS_POINTS_PER_WHOLE } from '../../domain/money';
 import { inferQuantity, isProductOf } from '../../parsing/lineArithmetic';
 import { compoundDiscounts, resolveGstRate } from '../../parsing/numbers';
 import { flagField } from '../../parsing/parsedBill';
-import { sumValues } from '../statistics';
 import { readAmountPaise, readBasisPoints, readQuantity, repairNumber } from './cellValues';
 import { getItemText, listItemCells } from './itemCells';
 

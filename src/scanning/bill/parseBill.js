@@ -1,6 +1,7 @@
+import { sumValues } from '../../domain/collections';
 import { BASIS_POINTS_PER_WHOLE } from '../../domain/money';
 import { createParsedBill, flagField } from '../../parsing/parsedBill';
-import { findMaximum, sumValues } from '../statistics';
+import { findMaximum } from '../statistics';
 import { readBillDetails } from './billDetails';
 import { assignColumnRoles } from './columnRoles';
 import { checkLines } from './lineChecks';

@@ -1,5 +1,6 @@
+import { sumValues } from '../../domain/collections';
 import { groupTextRows } from '../geometry/textRows';
-import { findMinimum, sumValues } from '../statistics';
+import { findMinimum } from '../statistics';
 import { createCellCostCache } from './cellCosts';
 import {
   addInferredColumns,

@@ -1,4 +1,5 @@
-import { findMaximum, sumValues } from '../statistics';
+import { sumValues } from '../../domain/collections';
+import { findMaximum } from '../statistics';
 import { solveLeastSquares } from './leastSquares';
 import { getCenterX, getExtent, getHorizontalGap } from './words';
 

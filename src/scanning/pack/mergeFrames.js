@@ -1,4 +1,5 @@
-import { findMaximum, groupItems } from '../statistics';
+import { groupItems } from '../../domain/collections';
+import { findMaximum } from '../statistics';
 import { PACK_FIELDS } from './parsePackText';
 
 const MAX_NAME_CANDIDATE_COUNT = 4;

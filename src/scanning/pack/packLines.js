@@ -1,5 +1,6 @@
+import { groupItems } from '../../domain/collections';
 import { getExtent, getWidth, listWords, sliceWord } from '../geometry/words';
-import { getMedian, groupItems } from '../statistics';
+import { getMedian } from '../statistics';
 
 const getTop = words => Math.min(...words.map(word => word.y - word.height / 2));
 const getBottom = words => Math.max(...words.map(word => word.y + word.height / 2));

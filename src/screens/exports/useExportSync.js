@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import { countUnsentRecordChanges } from '../../database/changeQueue';
+import { sumValues } from '../../domain/collections';
 import { useRequestSync } from '../../hooks/useRequestSync';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useServices } from '../../services';
@@ -29,7 +30,7 @@ export const useExportSync = () => {
   const countUnsentChanges = async storeIds => {
     const files = await openStoreFiles(storeIds);
     const counts = await Promise.all(files.map(file => countUnsentRecordChanges(file.database)));
-    return counts.reduce((sum, count) => sum + count, 0);
+    return sumValues(counts);
   };
 
   return { syncStores, countUnsentChanges };

@@ -1,10 +1,10 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { sumValues } from '../../domain/collections';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { RouteName } from '../../navigation/routeNames';
-import { sumValues } from '../../scanning/statistics';
 import { useServices } from '../../services';
 import { Button } from '../../widgets';
 import { CameraPage } from './camera/CameraPage';

@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
 
 import { findMedicineByBarcode } from '../../../database/barcodes';
+import { groupItems } from '../../../domain/collections';
 import { useStoreContext } from '../../../hooks/useStoreContext';
 import { chooseMostDetailedPayload, getBarcodeKey, parseBarcode } from '../../../scanning/barcode';
 import { createRepeatFilter } from '../../../scanning/repeatFilter';
-import { groupItems } from '../../../scanning/statistics';
 import { useServices } from '../../../services';
 import { useStableHandler } from '../camera/useStableHandler';
 

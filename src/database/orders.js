@@ -44,7 +44,8 @@ export const getOrder = async (database, { orderId, today }) => {
   if (order === null) {
     return null;
   }
-  const purchase = order.purchaseId && (await getPurchase(database, order.purchaseId));
+  const purchase =
+    order.purchaseId && (await getPurchase(database, { purchaseId: order.purchaseId }));
   const orderedKeys = isOrderOpen(order) ? null : await getOrderedItemKeys(database);
   const lines = await joinStockedMedicines(database, { lines: order.lines, today });
   return {

@@ -41,7 +41,7 @@ const convertStoredLine = ({ batch, medicine, batchId, attachedQuantity, ...figu
 };
 
 export const createEditDraft = async (database, { purchaseId, today }) => {
-  const purchase = await getPurchase(database, purchaseId);
+  const purchase = await getPurchase(database, { purchaseId });
   if (purchase === null) {
     throw new RuleError('purchases:errors.missingPurchase');
   }

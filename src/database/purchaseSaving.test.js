@@ -169,7 +169,7 @@ describe('editing a purchase', () => {
   test('moves a line with another pack size to a new batch row', async () => {
     const { purchaseId, batchId } = await addOneLine({ unitsPerPack: 10 });
     await editTestPurchase(context, purchaseId, { unitsPerPack: 15 });
-    const { lines } = await getPurchase(database, purchaseId);
+    const { lines } = await getPurchase(database, { purchaseId });
     expect(lines[0].batch).toMatchObject({ unitsPerPack: 15, quantity: 150 });
     expect(await getBatchQuantity(database, batchId)).toBe(0);
   });
@@ -177,7 +177,7 @@ describe('editing a purchase', () => {
   test("moves a line's stock to its new medicine", async () => {
     const { purchaseId, batchId } = await addOneLine();
     await saveEditedLines(purchaseId, ([line]) => [chooseMedicine(line, { name: 'Iodine' })]);
-    const { lines } = await getPurchase(database, purchaseId);
+    const { lines } = await getPurchase(database, { purchaseId });
     expect(lines).toMatchObject([{ medicine: { name: 'Iodine' }, batch: { quantity: 10 } }]);
     expect(await getBatchQuantity(database, batchId)).toBe(0);
   });

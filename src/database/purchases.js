@@ -50,7 +50,7 @@ export const joinBatchRows = async (database, lines) => {
 };
 
 /** Returns a purchase whose lines have their `batch` and `medicine`, or null. */
-export const getPurchase = async (database, purchaseId) => {
+export const getPurchase = async (database, { purchaseId }) => {
   const purchase = await database.get(
     `SELECT purchases.*, suppliers.name AS supplierName
     FROM purchases LEFT JOIN suppliers ON suppliers.id = supplierId WHERE purchases.id = ?`,

@@ -56,7 +56,7 @@ const PurchaseBody = ({ purchase }) => {
 /** A saved purchase, beside the list on a tablet. */
 export const PurchasePane = ({ purchaseId, onEdit }) => {
   const { t } = useTranslation('purchases');
-  const query = useLiveQuery(database => getPurchase(database, purchaseId), [purchaseId]);
+  const query = useLiveQuery(database => getPurchase(database, { purchaseId }), [purchaseId]);
   const { data } = query;
   return (
     <Screen

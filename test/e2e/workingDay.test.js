@@ -229,7 +229,7 @@ const reviewStoreDay = async ({ owner }) => {
   await waitForFigures(owner, { "Today's sales": '₹756' });
 };
 
-const STEPS = {
+const WORKING_DAY_STEPS = {
   'a new owner signs up and creates a store': createStore,
   'the owner imports the stock from a file': importStock,
   'a typed purchase is owed to its supplier': enterPurchase,
@@ -250,7 +250,7 @@ test('a new store works through a whole day', async testContext => {
   await waitForImminentMidnight();
   const devices = { owner: await browser.openDevice(), staff: await browser.openDevice() };
 
-  for (const [name, runStep] of Object.entries(STEPS)) {
+  for (const [name, runStep] of Object.entries(WORKING_DAY_STEPS)) {
     await runStep(devices).catch(cause => {
       throw new Error(`Step "${name}" failed: ${cause.stack}`);
     });

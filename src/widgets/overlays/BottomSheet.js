@@ -61,7 +61,7 @@ export const BottomSheet = ({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingBottom: 2 },
-  title: { flex: 1, paddingLeft: spacing.sm, paddingVertical: spacing.sm },
+  title: { flex: 1, paddingLeft: spacing.sm, marginVertical: spacing.sm },
   content: { paddingTop: spacing.xs },
   body: { flexShrink: 1 },
   tallBody: { flex: 1 },

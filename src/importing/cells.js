@@ -14,6 +14,9 @@ const NEGATIVE_PATTERN = /^\((.+)\)$|^(.*\d)-$|^[−–] ?(.+)$/;
 const SPACE_GROUPING_PATTERN = /^-?\d{1,3}(?: \d\d)*(?: \d{3})+(?:[.,]\d+)?$/;
 const DOT_GROUPING_PATTERN = /^\d{1,3}(?:\.\d{3})+,\d{1,2}$/;
 
+/** What UTF-8 decoding leaves of a letter in another encoding. */
+export const UNDECODED_CHARACTER = '\ufffd';
+
 // Day 0 of the spreadsheet calendar, for dates after February 1900.
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
 const DAY_MS = 24 * 60 * 60 * 1000;

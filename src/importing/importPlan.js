@@ -1,5 +1,7 @@
 import { RuleError } from '../domain/errors';
 
+import { UNDECODED_CHARACTER } from './cells';
+
 /**
  * What an import does with one row of its source.
  *
@@ -29,7 +31,11 @@ export const hasWarning = ({ notes }) =>
   notes.some(note => !INFORMATIVE_NOTE_KEYS.includes(note.key));
 
 export const listUnreadableNotes = ({ reasons }) =>
-  Object.entries(reasons).map(([field, { values }]) => ({ key: 'unreadable', field, ...values }));
+  Object.entries(reasons).map(([field, { values }]) => ({
+    key: values.text?.includes(UNDECODED_CHARACTER) ? 'notUtf8' : 'unreadable',
+    field,
+    ...values,
+  }));
 
 /** @returns {PlannedRow} */
 export const planSkippedRow = ({ rowNumber, skipReason, text }) => ({

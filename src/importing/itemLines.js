@@ -4,13 +4,12 @@ import { parseAmountPaise, parseQuantity, resolveGstRate } from '../parsing/numb
 import { parsePack, splitTrailingPack } from '../parsing/packs';
 import { createParsedLine } from '../parsing/parsedBill';
 
-import { normalizeDateText, normalizeNumberText } from './cells';
+import { UNDECODED_CHARACTER, normalizeDateText, normalizeNumberText } from './cells';
 import { memoize } from './memoize';
 import { parseFieldText, withNumberSpellings } from './records';
 
 // What a spreadsheet leaves of a batch number that it took for a number or a date.
 const CONVERTED_BATCH_PATTERN = /^\d(?:\.\d+)?E\+\d+$|^20\d\d-\d\d-\d\d$/;
-const UNDECODED_CHARACTER = '\ufffd';
 // `DOLO 650 TAB 15 TAB` ends in a pack, because the name before it already has the dosage form.
 const REPEATED_FORM_PATTERN = /(?:TAB|CAP)[A-Z]*\.? (\d{1,3} ?(?:TAB|CAP)S?)$/i;
 // Marg writes 2 strips and 6 tablets as `2:6`.

@@ -4,6 +4,7 @@ import Papa from 'papaparse';
 import { encodeWorkbook, joinLines, readSample } from '../../test/support/importFiles';
 
 import { readStockFile } from './fileLines';
+import { listUnreadableNotes } from './importPlan';
 
 const SAMPLE = readSample('stock_export.csv');
 const SAMPLE_ROWS = Papa.parse(SAMPLE).data;
@@ -281,4 +282,22 @@ test('does not take a CGST amount of 9.00 for a rate', async () => {
   );
 
   expect(lines.map(line => line.gstRate)).toEqual([5, 5]);
+});
+
+test('reads a UTF-16 file whose title is in Hindi', async () => {
+  const content = Buffer.from(`\ufeffनिर्मलमेडिकल्स\n${SAMPLE}`, 'utf16le');
+
+  expect(await readLines(content)).toEqual(await readLines(SAMPLE));
+});
+
+test('refuses big-endian UTF-16', async () => {
+  const content = Buffer.from(`\ufeff${SAMPLE}`, 'utf16le').swap16();
+
+  await expect(readLines(content)).rejects.toThrow('importing:errors.notUtf8');
+});
+
+test('names the encoding as the cause of an unreadable Windows-1252 letter', async () => {
+  const [line] = await readLines(Buffer.from(joinLines('Item,Qty', 'NESTLÉ NAN,1'), 'latin1'));
+
+  expect(listUnreadableNotes(line)).toMatchObject([{ key: 'notUtf8', field: 'name' }]);
 });

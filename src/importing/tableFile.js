@@ -16,6 +16,8 @@ const SIGNATURE_LENGTH = 16;
 const PICTURE_SIGNATURE_PATTERN = /^(?:%PDF|\x89PNG|\xff\xd8\xff)/;
 // Billing programs also save HTML and XML tables under the extension .xls.
 const MARKUP_SIGNATURE_PATTERN = /^(?:\xef\xbb\xbf)?\s*</;
+const UTF16_LE_MARK = '\xff\xfe';
+const UTF16_BE_MARK = '\xfe\xff';
 
 const decodeWorkbook = async bytes => {
   const { readWorkbook } = await import('./workbook');
@@ -36,7 +38,15 @@ const decodeSheets = bytes => {
   if (PICTURE_SIGNATURE_PATTERN.test(signature)) {
     throw new RuleError('importing:errors.notATable');
   }
-  if (signature.includes('\0') || MARKUP_SIGNATURE_PATTERN.test(signature)) {
+  // The workbook library reads UTF-16 text, but only in the byte order that Excel writes.
+  if (signature.startsWith(UTF16_BE_MARK)) {
+    throw new RuleError('importing:errors.notUtf8');
+  }
+  if (
+    signature.startsWith(UTF16_LE_MARK) ||
+    signature.includes('\0') ||
+    MARKUP_SIGNATURE_PATTERN.test(signature)
+  ) {
     return decodeWorkbook(bytes);
   }
   return [{ name: '', rows: parseDelimitedText(Buffer.from(bytes).toString('utf8')) }];

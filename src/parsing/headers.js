@@ -6,26 +6,27 @@ const HEADER_NAMES_BY_FIELD = {
   name: `productname itemname itemdescription productdescription descriptionofgoods medicinename
     nameofproduct nameofitem nameoftheproduct descriptionofgoodsservices goodsdescription drugname
     prodname itemdesc productdetails itemdetails productnamepack itemnamepacking productpack product
-    products item items medicine particulars particular description name`,
+    products item items medicine particulars particular description materialdescription name`,
   manufacturer: `manufacturer manufacturername mfgcomp mfacmktby mfgby mktby mfdby mfrname mfgname mfr
     mfgr mfac mfg mkt mktd mf cmpny companyname company comp com co make mnf manf manu`,
   pack: 'packname packing packsize pack pkg pkng pck packg pak unitpack',
   unit: 'unit units uom baseunit per',
   hsn: 'hsnsaccode hsncode hsnsac hsnno hsn',
-  batchNo: 'batchno batchnumber productbatchno batch bno btno batchlot batchlotno lotno lot',
-  expiry: 'expirydate expdate expdt expirydt expiry exp exdt expd edate',
+  batchNo:
+    'batchno batchnumber productbatchno batch bno btno batchlot batchlotno lotno lot batch# lot#',
+  expiry: 'expirydate expdate expdt expirydt expiry exp exdt expd edate usebefore',
   manufactureDate: 'mfgdate mfgdt mfddate mfddt mfd manufacturingdate',
   quantity: `invqty quantitybilled billedqty billqty qtybilled qty+free qty+fr qty+sch qty+f qty+fqty
     qty+deal qty+scheme qty+scm quantity+free saleqty currentstock closingstock openingstockquantity currentstockquantity
-    stockquantity stockqty closingqty openingstock quantity qty qnty qnt stock balance pcs nos`,
+    stockquantity stockqty closingqty openingstock quantity qty qnty qnt stock balance pcs nos strips billed`,
   freeQuantity: `invscqty freeqty freequantity quantityfree qtyfree fqty schqty schemeqty free fr fq
-    bonus deal sch scheme scm`,
+    discqty bonusqty bonus offer deal sch scheme scm`,
   totalQuantity: 'totalqty totqty',
-  mrp: 'newmrp nmrp revisedmrp itemmrp mrp defaultmrp mrprs maximumretailprice',
+  mrp: 'newmrp nmrp revisedmrp itemmrp mrp defaultmrp mrprs maximumretailprice maxretailprice retailprice retail',
   oldMrp: 'oldmrp omrp vatmrp',
   rate: `purchaserate purchaseprice purrate prate costprice costrate cost billrate rate salerate
-    sellingrate srate tradeprice traderate trate unitprice unitrate priceunit rateunit raters price ptr`,
-  otherRate: 'netrate nrate pts netprice landingcost effrate',
+    sellingrate srate tradeprice traderate trate unitprice unitrate priceunit rateunit raters price ptr pts`,
+  otherRate: 'netrate nrate netprice landingcost effrate',
   discount: `invdisc discount% disc% dis% td% cd% discper disper discountper tradedisc% cashdisc% d%
     discount disc dis dis1 disc1 td cd`,
   schemeDiscount:
@@ -39,7 +40,7 @@ const HEADER_NAMES_BY_FIELD = {
   igstRate: 'igstper igst% igstrate igstrate% igst',
   taxAmount: `gstamt gstamount gstvalue taxamt taxamount vatamt cgstamt cgstamount cgstvalue sgstamt
     sgstamount sgstvalue igstamt igstamount igstvalue`,
-  amount: `taxablevalue taxableamount taxableamt taxableval taxable amount amt amountrs value
+  amount: `taxablevalue taxableamount taxableamt taxableval assessablevalue taxable amount amt amountrs value
     grossamount grossamt grossvalue gross goodsvalue`,
   netAmount: 'netamount netamt netvalue totalamount totalamt totalvalue linetotal total net',
   invoiceNo: 'invno invoiceno invoicenumber billno billnumber',

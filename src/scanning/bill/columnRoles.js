@@ -1,3 +1,4 @@
+import { sumValues } from '../../domain/collections';
 import { isProductOf } from '../../parsing/lineArithmetic';
 import { resolveGstRate } from '../../parsing/numbers';
 import { parsePack } from '../../parsing/packs';
@@ -25,6 +26,8 @@ const isTaxRateText = text =>
     .some(part =>
       [{ gstRate: part }, { cgstRate: part }].some(cells => resolveGstRate(cells) !== null)
     );
+
+const isCountOrBlank = text => /^(?:\d{1,3}|-)?$/.test(text);
 
 /** Corrects the field of a column whose header has two meanings, by the values below it. */
 const resolveField = (column, index, { columns, items }) => {
@@ -75,7 +78,11 @@ const resolveField = (column, index, { columns, items }) => {
 };
 
 /** Returns the share of `items` whose amount is quantity × rate, less at most the discount. */
-const measureAgreement = (items, { quantity, rate, amount }, discountColumns) =>
+const measureAgreement = (
+  items,
+  { quantity, rate, amount },
+  { discountColumns, discountAmountColumns }
+) =>
   getMatchRatio(items, item => {
     const count = readQuantity(getItemText(item, quantity))?.quantity;
     const ratePaise = readAmountPaise(getItemText(item, rate));
@@ -88,10 +95,14 @@ const measureAgreement = (items, { quantity, rate, amount }, discountColumns) =>
         ]),
       [1]
     );
+    const discountPaise = sumValues(
+      discountAmountColumns.map(column => readAmountPaise(getItemText(item, column)) ?? 0)
+    );
     return (
       count > 0 &&
       ratePaise > 0 &&
-      factors.some(factor => isProductOf(amountPaise, count, ratePaise, factor))
+      (factors.some(factor => isProductOf(amountPaise, count, ratePaise, factor)) ||
+        (discountPaise > 0 && isProductOf(amountPaise + discountPaise, count, ratePaise, 1)))
     );
   });
 
@@ -103,6 +114,7 @@ const chooseFigureColumns = (items, listColumns) => {
     undefined,
   ];
   const discountColumns = listColumns('discount', 'schemeDiscount');
+  const discountAmountColumns = listColumns('discountAmount');
   const triples = listCandidates('quantity', 'totalQuantity').flatMap(quantity =>
     listCandidates('rate', 'otherRate').flatMap(rate =>
       listCandidates('amount', 'taxAmountOrAmount', 'netAmount').map(amount => ({
@@ -115,7 +127,9 @@ const chooseFigureColumns = (items, listColumns) => {
   return findMaximum(triples, triple => {
     const columns = Object.values(triple);
     const agreement =
-      new Set(columns).size === 3 ? measureAgreement(items, triple, discountColumns) : 0;
+      new Set(columns).size === 3
+        ? measureAgreement(items, triple, { discountColumns, discountAmountColumns })
+        : 0;
     if (columns.some(column => column?.field === 'unknown') && agreement < MIN_AGREEMENT) {
       return -1;
     }
@@ -161,6 +175,8 @@ export const assignColumnRoles = table => {
     (isValue && !fields.includes(field) ? inferColumn(items, unknownColumns, isValue) : undefined);
   const isAboveRate = (text, item) =>
     isDecimalText(text) && readAmountPaise(text) > readAmountPaise(getItemText(item, rate));
+  const isAfterQuantity = column =>
+    columns[columns.indexOf(column) - 1] === quantity && quantity !== undefined;
   return {
     name: findColumn('name', text => /[A-Za-z]{4}.* /.test(text)),
     batchNo: findColumn('batchNo', text => /^(?=.*\d{3})(?=.*[A-Z])[A-Z\d -]{4,}$/.test(text)),
@@ -168,12 +184,15 @@ export const assignColumnRoles = table => {
       Boolean
     ),
     ...Object.fromEntries(
-      ['manufacturer', 'pack', 'hsn', 'expiry', 'freeQuantity', ...TAX_RATE_FIELDS].map(field => [
+      ['manufacturer', 'pack', 'hsn', 'expiry', ...TAX_RATE_FIELDS].map(field => [
         field,
         findColumn(field),
       ])
     ),
     quantity,
+    freeQuantity: fields.includes('freeQuantity')
+      ? findColumn('freeQuantity')
+      : inferColumn(items, unknownColumns.filter(isAfterQuantity), isCountOrBlank),
     rate,
     amounts: [...new Set([amount, ...listColumns('amount', 'netAmount')])]
       .filter(

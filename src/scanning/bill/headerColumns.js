@@ -151,6 +151,12 @@ const mergeHeaderWords = (columns, bodyRows) =>
     return !owner;
   });
 
+/** `Units` heads the quantity in a table that has no other header for it. */
+const resolveUnitsHeader = (column, index, columns) =>
+  column.key === 'units' && !columns.some(other => other.field === 'quantity')
+    ? { ...column, field: 'quantity' }
+    : column;
+
 /**
  * Reads the columns that `band` names, from left to right. A label that is only in the lower row of
  * a header either heads the items' second row or is aligned to the bottom, so both are returned.
@@ -163,6 +169,7 @@ export const listHeaderReadings = (band, bodyRows) => {
   const phraseRows = band.rows.map(row => joinHeaderPhrases(row, bandWords, bodyRows));
   const stackColumns = stackPhrases(distributeGroupHeaders(phraseRows))
     .flatMap(stack => createStackColumns(stack, bandWords))
+    .map(resolveUnitsHeader)
     .sort((first, second) => getCenterX(first) - getCenterX(second));
   const columns = mergeHeaderWords(stackColumns, bodyRows).map((column, index, all) =>
     all[index + 1]?.isAlternate ? { ...column, tiers: [0] } : column

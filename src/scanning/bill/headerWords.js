@@ -2,14 +2,16 @@ import { distance as getEditDistance } from 'fastest-levenshtein';
 
 import { getHeaderKey, HEADERS_BY_KEY } from '../../parsing/headers';
 import { extractMatches, sliceWord } from '../geometry/words';
+import { getMedian } from '../statistics';
 
 // Parts of longer headers, which name no field by themselves.
 const FRAGMENT_KEYS = new Set(
-  'date dt by of the old new % rs inr sac goods billed trade size number in and + services details basic sale spl cash'.split(
+  'date dt by of the old new % rs inr sac goods trade size number in and + services details basic sale spl cash'.split(
     ' '
   )
 );
 const MAX_LETTER_GAP = 1.8;
+const MAX_LETTER_GAP_RATIO = 1.45;
 const SHORT_KEYS = [
   'qty',
   'mrp',
@@ -87,21 +89,38 @@ const splitMergedHeader = word => {
   return splitIndex > 0 ? [sliceWord(word, 0, splitIndex), sliceWord(word, splitIndex)] : undefined;
 };
 
+const isSingleLetter = word => /^[A-Z]\.?$/i.test(word.text);
+
 /** Joins the letters of a header that is spaced out, as in `P R O D U C T`. */
-const joinSpacedLetters = words =>
-  words.reduce((joinedWords, word) => {
+const joinSpacedLetters = words => {
+  const letterGaps = words.flatMap((word, index) =>
+    index > 0 && [word, words[index - 1]].every(isSingleLetter)
+      ? [word.left - words[index - 1].right]
+      : []
+  );
+  // The next header may be spaced out too, after a wider gap.
+  const maxGap = Math.min(MAX_LETTER_GAP, MAX_LETTER_GAP_RATIO * getMedian(letterGaps));
+  return words.reduce((joinedWords, word) => {
     const previous = joinedWords[joinedWords.length - 1];
-    const isLetter = /^[A-Z]\.?$/i.test(word.text);
-    return isLetter && previous?.isLetters && word.left - previous.right < MAX_LETTER_GAP
+    const isLetter = isSingleLetter(word);
+    return isLetter && previous?.isLetters && word.left - previous.right < maxGap
       ? [
           ...joinedWords.slice(0, -1),
           { ...previous, text: previous.text + word.text, right: word.right },
         ]
       : [...joinedWords, { ...word, isLetters: isLetter }];
   }, []);
+};
+
+/** `Item Name & Packing` heads one column. */
+const isPackWithinNameHeader = (word, index, words) =>
+  findExactHeader(word.text)?.field === 'pack' &&
+  /^(?:&|and|with)$/i.test(words[index - 1]?.text) &&
+  findExactHeader(words[index - 2]?.text)?.field === 'name';
 
 /** Returns the words of a header row, with each word that holds two headers split. */
 export const splitHeaderWords = words =>
   joinSpacedLetters(words)
+    .filter((word, index, rowWords) => !isPackWithinNameHeader(word, index, rowWords))
     .filter(word => getHeaderKey(word.text) !== '' && !ANNOTATION_PATTERN.test(word.text))
     .flatMap(word => splitCompositeHeader(word) ?? splitMergedHeader(word) ?? [word]);

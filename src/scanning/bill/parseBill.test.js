@@ -86,6 +86,15 @@ describe('layouts', () => {
     expect(parseText(textLines).lines).toMatchObject([AMLORIN, PANTORIN]);
   });
 
+  test('counts under an unknown header after the quantity are flagged free packs', () => {
+    const { lines } = parseText([
+      'Product            Batch     Exp    Qty      Extra     MRP    Rate  GST  Amount',
+      'AMLORIN 5 TABLET   AM2611    03/28   10          1   25.45   19.39    5  193.90',
+      'PANTORIN 40 TAB    PN 1140   02/29    3             155.00  118.10    5  354.30',
+    ]);
+    expect(lines).toMatchObject([{ ...AMLORIN, lowConfidenceFields: ['freeQuantity'] }, PANTORIN]);
+  });
+
   test('fractional quantities are kept', () => {
     const { lines } = parseText([
       'Product          Batch   Exp         Qty     MRP    Rate GST  Amount',

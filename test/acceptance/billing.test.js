@@ -71,6 +71,20 @@ test('check 4: a batch that expired last month is tagged Expired and cannot be a
   expect(screen.queryByRole('button', { name: /^Save bill/ })).toBeNull();
 });
 
+test('a search by batch number sells that batch, not the one that expires first', async () => {
+  const app = await openNewBill(async context => {
+    const { medicineId } = await addTestStock(context, { name, expiry: '2098-01-31' });
+    await addTestStock(context, { medicineId, batchNo: 'PC-2417' });
+  });
+
+  await searchItems('pc-24');
+  await screen.findByText('Add “pc-24” to stock');
+  await pressButton(/^Iodine,/);
+  await saveOpenBill();
+
+  expect((await getOnlyBill(app)).lines).toMatchObject([{ batchNo: 'PC-2417' }]);
+});
+
 test('a three-item cash bill takes five taps from Home', async () => {
   const names = ['Iodine', 'Bandage', 'Calcium'];
   const app = await renderOwnerApp(server, {

@@ -1,8 +1,8 @@
 import { normalizeSearchText } from '../domain/searchText';
 
+import { listStockedMedicines } from './medicines';
 import { listLiteralTiers, listTypoTiers } from './search/searchTiers';
 import { findCompletions, findCorrections } from './search/vocabulary';
-import { listSearchResults } from './searchResults';
 import { createStockFilter } from './stockFilters';
 
 const DEFAULT_RESULT_COUNT = 20;
@@ -14,7 +14,7 @@ const compareByName = (left, right) => (left.searchName < right.searchName ? -1 
 const selectMatches = async (database, tier, { stockFilter, limit }, inStockFrom) => {
   // SQLite compiles a statement again whenever a bound LIMIT is set, so `limit` is inline.
   const matches = await database.all(
-    `SELECT ${tier.hasRepeats ? 'DISTINCT' : ''} searchId, searchName, inStockUntil
+    `SELECT ${tier.hasRepeats ? 'DISTINCT' : ''} summary.medicineId, searchName, inStockUntil
     FROM ${tier.source} AND ${stockFilter.condition} AND inStockUntil >= ? LIMIT ${limit}`,
     tier.parameters.concat(stockFilter.parameters, inStockFrom)
   );
@@ -31,7 +31,7 @@ const findTierMatches = async (database, tier, tiersById, options) => {
   // A name typed in full cannot be narrowed further, so it is never displaced.
   const exactMatches = matches.filter(match => match.searchName === searchText);
   const newMatchesInStock = matches.filter(
-    match => match.inStockUntil >= today && !tiersById.has(match.searchId)
+    match => match.inStockUntil >= today && !tiersById.has(match.medicineId)
   );
   const matchesInStock =
     tiersById.size + newMatchesInStock.length >= limit
@@ -46,9 +46,9 @@ const collectMatches = async (database, tiers, tiersById, options) => {
     if (tiersById.size === options.limit || (tier.isLastResort && tiersById.size > 0)) {
       return;
     }
-    (await findTierMatches(database, tier, tiersById, options)).forEach(({ searchId }) => {
-      if (tiersById.size < options.limit && !tiersById.has(searchId)) {
-        tiersById.set(searchId, tier);
+    (await findTierMatches(database, tier, tiersById, options)).forEach(({ medicineId }) => {
+      if (tiersById.size < options.limit && !tiersById.has(medicineId)) {
+        tiersById.set(medicineId, tier);
       }
     });
   }
@@ -61,7 +61,7 @@ const getRank = ({ matchedBy, quantity }) =>
  * Finds medicines by name, batch number or manufacturer, those in stock first. Typos are corrected
  * only when no word begins as typed, so that look-alike names do not crowd the right one.
  *
- * @returns {Promise<Array<import('./searchResults').SearchResult & {matchedBy: string}>>}
+ * @returns {Promise<Array<import('./medicines').StockedMedicine & {matchedBy: string}>>}
  */
 export const searchMedicines = async (
   database,
@@ -88,11 +88,9 @@ export const searchMedicines = async (
     await collectMatches(database, tiers, tiersById, options);
   }
 
-  const searchIds = Array.from(tiersById.keys());
-  const medicines = await listSearchResults(database, { searchIds, today });
+  const medicineIds = Array.from(tiersById.keys());
+  const medicines = await listStockedMedicines(database, { medicineIds, today });
   return medicines
-    .map(medicine =>
-      Object.assign(medicine, { matchedBy: tiersById.get(medicine.searchId).matchedBy })
-    )
+    .map(medicine => Object.assign(medicine, { matchedBy: tiersById.get(medicine.id).matchedBy }))
     .sort((left, right) => getRank(left) - getRank(right));
 };

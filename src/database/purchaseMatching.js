@@ -5,7 +5,6 @@ import { changeMedicine } from '../purchasing/draft';
 import { findBestMatch } from '../purchasing/parsedDraft';
 
 import { searchMedicines } from './medicineSearch';
-import { getStockedMedicine } from './medicines';
 import { listRowsById } from './rows';
 
 const NAME_PREFIX_LENGTH = 3;
@@ -29,15 +28,6 @@ const listMedicinesByPrefix = (database, prefix) =>
     [prefix, `${prefix}\uffff`]
   );
 
-const findMatchBySearch = async (database, printed, { brand, today }) => {
-  const match = findBestMatch(printed, await searchMedicines(database, { query: brand, today }));
-  if (!match) {
-    return null;
-  }
-  const medicine = await getStockedMedicine(database, { medicineId: match.medicine.id, today });
-  return { ...match, medicine };
-};
-
 /** Tries the supplier's alias, the brand, names that begin alike, and a typo search, in turn. */
 const findMatch = async (database, printed, { supplierId, today }) => {
   const aliasedMedicine =
@@ -56,7 +46,7 @@ const findMatch = async (database, printed, { supplierId, today }) => {
   const prefix = brand.slice(0, NAME_PREFIX_LENGTH);
   return (
     findBestMatch(printed, await listMedicinesByPrefix(database, prefix)) ??
-    (await findMatchBySearch(database, printed, { brand, today }))
+    findBestMatch(printed, await searchMedicines(database, { query: brand, today }))
   );
 };
 

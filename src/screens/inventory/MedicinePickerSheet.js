@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getStockedMedicine } from '../../database/medicines';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { useStoreContext } from '../../hooks/useStoreContext';
 import { useToday } from '../../hooks/useToday';
-import { EmptyState, ListRow, PickerSheet, useToast } from '../../widgets';
+import { EmptyState, ListRow, PickerSheet } from '../../widgets';
 
 import { findInventory } from './list/findInventory';
 import { MedicineRow } from './MedicineRow';
@@ -13,8 +11,6 @@ import { useAlertDate } from './useAlertDate';
 
 const OpenPickerSheet = ({ title, initialQuery, onSelect, onCreate, onClose }) => {
   const { t } = useTranslation('inventory');
-  const context = useStoreContext();
-  const { showError } = useToast();
   const today = useToday();
   const alertDate = useAlertDate();
   const [searchText, setSearchText] = useState(initialQuery ?? '');
@@ -23,10 +19,6 @@ const OpenPickerSheet = ({ title, initialQuery, onSelect, onCreate, onClose }) =
     [searchText, today]
   );
   const name = searchText.trim();
-
-  // A search result has only the fields of its row, and `onSelect` takes a `StockedMedicine`.
-  const selectMedicine = ({ id }) =>
-    getStockedMedicine(context.database, { medicineId: id, today }).then(onSelect, showError);
 
   return (
     <PickerSheet
@@ -49,7 +41,7 @@ const OpenPickerSheet = ({ title, initialQuery, onSelect, onCreate, onClose }) =
         />
       }
       renderItem={({ item }) => (
-        <MedicineRow medicine={item} alertDate={alertDate} onPress={selectMedicine} />
+        <MedicineRow medicine={item} alertDate={alertDate} onPress={onSelect} />
       )}
     />
   );

@@ -18,10 +18,10 @@ import { useOpenCartSheet } from '../cart/cartContext';
 const UNCERTAIN_SCAN_STATUSES = ['ambiguous', 'unknownBatch'];
 
 /** A search by batch number sells that batch, not the one that expires first. */
-const findSearchedBatch = async (database, { medicineId, searchText, today }) => {
-  const { batches } = await getStockedMedicine(database, { medicineId, today });
-  return batches.find(batch => batch.batchNo.startsWith(normalizeBatchNo(searchText)));
-};
+const findSearchedBatch = (medicine, searchText) =>
+  medicine.matchedBy === 'batch'
+    ? medicine.batches.find(batch => batch.batchNo.startsWith(normalizeBatchNo(searchText)))
+    : undefined;
 
 /**
  * Returns the two ways from the search field into the cart. `addMedicine` takes a search result.
@@ -45,23 +45,15 @@ export const useItemEntry = () => {
   );
 
   const addMedicine = useCallback(
-    async (medicine, searchText) => {
+    (medicine, searchText) => {
       if (medicine.quantity === 0) {
         openSheet('unavailableItem', { medicine });
         return;
       }
-      const medicineId = medicine.id;
-      try {
-        const batch =
-          medicine.matchedBy === 'batch'
-            ? await findSearchedBatch(database, { medicineId, searchText, today })
-            : undefined;
-        await addToCart({ medicineId, batchId: batch?.id });
-      } catch (error) {
-        reportError(error);
-      }
+      const batchId = findSearchedBatch(medicine, searchText)?.id;
+      addToCart({ medicineId: medicine.id, batchId }).catch(reportError);
     },
-    [addToCart, database, openSheet, reportError, today]
+    [addToCart, openSheet, reportError]
   );
 
   const addScannedMedicine = async (medicineId, payload) => {
